@@ -1,0 +1,63 @@
+import { countDays, type CalendarDate, type Timestamp } from './dates';
+import type { Cruise, Draft, PointEntry } from './records';
+
+export type CruisePhase = 'active' | 'upcoming' | 'past';
+
+export type CruiseDates = Pick<Cruise, 'sailDate' | 'disembarkDate'>;
+
+export function createCruise(
+  id: string,
+  fields: CruiseDates & Pick<Cruise, 'shipId' | 'notes'>,
+  now: Timestamp,
+): Draft<Cruise> {
+  return {
+    id,
+    ...fields,
+    createdAt: now,
+    chartId: null,
+    confirmedTierId: null,
+    offerCode: null,
+    isCertificatePromptDismissed: false,
+    goal: null,
+    pointsLimit: null,
+  };
+}
+
+export function getCruisePhase(cruise: CruiseDates, today: CalendarDate): CruisePhase {
+  if (today < cruise.sailDate) return 'upcoming';
+  return today > cruise.disembarkDate ? 'past' : 'active';
+}
+
+export function countNights(cruise: CruiseDates): number {
+  return countDays(cruise.sailDate, cruise.disembarkDate);
+}
+
+/** `Day 3 of 8`. The sail date is day 1 and the disembark date is the last day. */
+export function formatTripDay(cruise: CruiseDates, today: CalendarDate): string {
+  return `Day ${countDays(cruise.sailDate, today) + 1} of ${countNights(cruise) + 1}`;
+}
+
+/**
+ * Groups `cruises` by phase, each group starting with the cruise that matters most: the one
+ * that is boarding on a turnaround day, the next to sail, and the last to have ended.
+ */
+export function groupCruises(
+  cruises: readonly Cruise[],
+  today: CalendarDate,
+): Record<CruisePhase, Cruise[]> {
+  const ascending = [...cruises].sort((a, b) => a.sailDate.localeCompare(b.sailDate));
+  const filterByPhase = (phase: CruisePhase): Cruise[] =>
+    ascending.filter((cruise) => getCruisePhase(cruise, today) === phase);
+  return {
+    active: filterByPhase('active').reverse(),
+    upcoming: filterByPhase('upcoming'),
+    past: filterByPhase('past').reverse(),
+  };
+}
+
+/** Returns the entries of one cruise, oldest first. */
+export function getCruiseEntries(entries: readonly PointEntry[], cruiseId: string): PointEntry[] {
+  return entries
+    .filter((entry) => entry.cruiseId === cruiseId)
+    .sort((a, b) => a.loggedAt - b.loggedAt || a.updatedAt - b.updatedAt);
+}

@@ -1,0 +1,4 @@
+export interface LockScreenState {
+  shipName: string;
+  balance: number;
+}
