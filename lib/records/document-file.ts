@@ -1,0 +1,122 @@
+import { z } from 'zod';
+
+import type { FileStore } from '@/lib/services/file-store';
+
+export class NewerVersionError extends Error {
+  constructor(path: string, schemaVersion: number) {
+    super(`${path} has schemaVersion=${schemaVersion}, which is newer than this release reads`);
+    this.name = 'NewerVersionError';
+  }
+}
+
+export interface DocumentOptions<T> {
+  /** The path without an extension, such as `records/records`. */
+  path: string;
+  schemaVersion: number;
+  schema: z.ZodType<T, z.ZodTypeDef, unknown>;
+}
+
+export interface LoadedDocument<T> {
+  /** Null when no readable file exists. */
+  value: T | null;
+  hasDamagedFile: boolean;
+}
+
+export interface DocumentFile<T> {
+  /** Writes nothing. Rejects with `NewerVersionError` for a file of a later release. */
+  load(): Promise<LoadedDocument<T>>;
+  /** Call `load` first, and do not overlap calls. */
+  save(value: T): Promise<void>;
+}
+
+type Slot<T> =
+  { status: 'absent' } | { status: 'damaged' } | { status: 'valid'; sequence: number; value: T };
+
+const versionSchema = z.object({ schemaVersion: z.number() });
+
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return undefined;
+  }
+}
+
+/**
+ * A JSON document that survives a kill during a write. File writes are not atomic, so saves
+ * alternate between two slot files and a load takes the valid slot with the higher sequence.
+ */
+export function createDocumentFile<T>(
+  fileStore: FileStore,
+  { path, schemaVersion, schema }: DocumentOptions<T>,
+): DocumentFile<T> {
+  const envelopeSchema = z.object({
+    schemaVersion: z.literal(schemaVersion),
+    sequence: z.number().int(),
+    data: z.unknown(),
+  });
+  const slotPaths = [`${path}.a.json`, `${path}.b.json`] as const;
+  let nextPath: string = slotPaths[0];
+  let sequence = 0;
+  let damagedPaths: string[] = [];
+
+  function getOtherPath(slotPath: string): string {
+    return slotPath === slotPaths[0] ? slotPaths[1] : slotPaths[0];
+  }
+
+  async function readSlot(slotPath: string): Promise<Slot<T>> {
+    const text = await fileStore.readText(slotPath);
+    if (text === null) return { status: 'absent' };
+
+    const json = parseJson(text);
+    const fileVersion = versionSchema.safeParse(json).data?.schemaVersion ?? schemaVersion;
+    if (fileVersion > schemaVersion) throw new NewerVersionError(slotPath, fileVersion);
+
+    const envelope = envelopeSchema.safeParse(json).data;
+    const data = schema.safeParse(envelope?.data);
+    if (!envelope || !data.success) return { status: 'damaged' };
+    return { status: 'valid', sequence: envelope.sequence, value: data.data };
+  }
+
+  async function archiveDamagedSlot(slotPath: string): Promise<void> {
+    const text = await fileStore.readText(slotPath);
+    if (text === null) return;
+    const archiveDirectory = `${path}-damaged`;
+    const archiveCount = (await fileStore.listNames(archiveDirectory)).length;
+    await fileStore.writeText(`${archiveDirectory}/${archiveCount + 1}.txt`, text);
+    await fileStore.remove(slotPath);
+  }
+
+  return {
+    async load() {
+      let value: T | null = null;
+      sequence = 0;
+      damagedPaths = [];
+      for (const slotPath of slotPaths) {
+        const slot = await readSlot(slotPath);
+        if (slot.status === 'damaged') damagedPaths.push(slotPath);
+        if (slot.status === 'valid' && slot.sequence > sequence) {
+          ({ sequence, value } = slot);
+          nextPath = getOtherPath(slotPath);
+        }
+      }
+      return { value, hasDamagedFile: damagedPaths.length > 0 };
+    },
+
+    async save(value) {
+      for (const slotPath of damagedPaths) await archiveDamagedSlot(slotPath);
+      damagedPaths = [];
+
+      const text = JSON.stringify({ schemaVersion, sequence: sequence + 1, data: value });
+      try {
+        await fileStore.writeText(nextPath, text);
+      } catch (error) {
+        // The truncated slot holds only this failed save, so it must not load as damaged.
+        await fileStore.remove(nextPath);
+        throw error;
+      }
+      sequence += 1;
+      nextPath = getOtherPath(nextPath);
+    },
+  };
+}

@@ -1,0 +1,44 @@
+import { createStore, type StoreApi } from 'zustand';
+
+import type { FileStore } from '@/lib/services/file-store';
+
+import { createDocumentFile, type DocumentOptions } from './document-file';
+
+export interface DocumentStore<T> extends Omit<StoreApi<T>, 'setState'> {
+  /** True when a file was unreadable at launch, so the last save before it may be missing. */
+  hasDamagedFile: boolean;
+  /**
+   * Queues `transform`, writes its result, and only then publishes it. A failed write rejects and
+   * leaves the state unchanged. Returning the current value skips the write.
+   */
+  update(transform: (current: T) => T): Promise<void>;
+}
+
+export async function openDocumentStore<T extends object>(
+  fileStore: FileStore,
+  options: DocumentOptions<T>,
+  initialValue: T,
+): Promise<DocumentStore<T>> {
+  const file = createDocumentFile(fileStore, options);
+  const { value, hasDamagedFile } = await file.load();
+  const { setState, ...store } = createStore<T>(() => value ?? initialValue);
+  let queue: Promise<unknown> = Promise.resolve();
+
+  async function applyTransform(transform: (current: T) => T): Promise<void> {
+    const next = transform(store.getState());
+    if (next === store.getState()) return;
+    await file.save(next);
+    setState(next, true);
+  }
+
+  return {
+    ...store,
+    hasDamagedFile,
+    update(transform) {
+      const result = queue.then(() => applyTransform(transform));
+      // The caller handles the rejection; the queue only waits for it.
+      queue = Promise.allSettled([result]);
+      return result;
+    },
+  };
+}
