@@ -1,0 +1,92 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, Switch, View } from 'react-native';
+
+import { colors, fonts, spacing } from '@/constants/theme';
+
+import { Icon, IconTile, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface RowContentProps {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  iconColor?: string;
+  titleColor?: string;
+}
+
+interface ListRowProps extends RowContentProps {
+  /** Shown at the end of the row, in place of the chevron. */
+  trailing?: ReactNode;
+  onPress?(): void;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  iconColor,
+  titleColor,
+  trailing,
+  onPress,
+}: ListRowProps): ReactNode {
+  const content = (
+    <>
+      {icon && <IconTile name={icon} color={iconColor} />}
+      <View style={styles.text}>
+        <Text color={titleColor} style={styles.title}>
+          {title}
+        </Text>
+        {subtitle !== undefined && (
+          <Text variant="detail" color={colors.textSecondary}>
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {trailing ?? (onPress && <Icon name="chevron-forward" size={18} color={colors.textMuted} />)}
+    </>
+  );
+  return onPress ? (
+    <Touchable onPress={onPress} style={styles.row}>
+      {content}
+    </Touchable>
+  ) : (
+    <View style={styles.row}>{content}</View>
+  );
+}
+
+interface SwitchRowProps extends RowContentProps {
+  value: boolean;
+  onChange(value: boolean): void;
+}
+
+export function SwitchRow({ value, onChange, ...content }: SwitchRowProps): ReactNode {
+  return (
+    <ListRow
+      {...content}
+      trailing={
+        <Switch
+          aria-label={content.title}
+          value={value}
+          onValueChange={onChange}
+          trackColor={{ false: colors.borderStrong, true: colors.accent }}
+          ios_backgroundColor={colors.borderStrong}
+          thumbColor={colors.text}
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  text: { flex: 1, gap: 1 },
+  title: { fontFamily: fonts.medium },
+});

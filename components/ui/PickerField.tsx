@@ -1,0 +1,94 @@
+import { Picker } from '@react-native-picker/picker';
+import { useState, type ReactNode } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import { Keyboard, Platform, StyleSheet, View } from 'react-native';
+
+import { colors } from '@/constants/theme';
+
+import { Field, FieldBox, fieldStyles } from './Field';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import type { ControlProps } from './TextField';
+import { Touchable } from './Touchable';
+
+interface PickerFieldProps<Values extends FieldValues, Output> extends ControlProps<
+  Values,
+  Output
+> {
+  /** The label of the empty string, which is the value for no selection. */
+  placeholder: string;
+  options: readonly { value: string; label: string }[];
+}
+
+/** On iOS a wheel unfolds below the field. Android's picker opens its own dialog when touched. */
+export function PickerField<Values extends FieldValues, Output>({
+  control,
+  name,
+  label,
+  hint,
+  icon,
+  placeholder,
+  options,
+}: PickerFieldProps<Values, Output>): ReactNode {
+  const { field, fieldState } = useController({ control, name });
+  const [isOpen, setIsOpen] = useState(false);
+  const selectedLabel = options.find(({ value }) => value === field.value)?.label;
+  const isWheel = Platform.OS === 'ios';
+
+  function toggleWheel(): void {
+    Keyboard.dismiss();
+    setIsOpen(!isOpen);
+  }
+
+  const box = (
+    <FieldBox icon={icon} isFocused={isOpen} hasError={fieldState.invalid}>
+      <Text style={[fieldStyles.input, selectedLabel === undefined && styles.placeholder]}>
+        {selectedLabel ?? placeholder}
+      </Text>
+      <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={18} color={colors.textMuted} />
+    </FieldBox>
+  );
+  const picker = (
+    <Picker
+      accessibilityLabel={label}
+      prompt={label}
+      selectedValue={field.value}
+      onValueChange={(value) => field.onChange(value)}
+      itemStyle={styles.wheelItem}
+      style={isWheel ? undefined : styles.overlay}
+    >
+      {[{ value: '', label: placeholder }, ...options].map(({ value, label: optionLabel }) => (
+        <Picker.Item key={value} value={value} label={optionLabel} />
+      ))}
+    </Picker>
+  );
+
+  return (
+    <Field label={label} hint={hint} error={fieldState.error?.message}>
+      {isWheel ? (
+        <>
+          <Touchable
+            aria-label={`${label}, ${selectedLabel ?? placeholder}`}
+            aria-expanded={isOpen}
+            onPress={toggleWheel}
+          >
+            {box}
+          </Touchable>
+          {isOpen && picker}
+        </>
+      ) : (
+        <View>
+          <View aria-hidden>{box}</View>
+          {picker}
+        </View>
+      )}
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  placeholder: { color: colors.textMuted },
+  wheelItem: { color: colors.text, fontSize: 19 },
+  // Android's screen reader skips a view whose opacity is exactly 0.
+  overlay: { position: 'absolute', width: '100%', height: '100%', opacity: 0.01 },
+});
