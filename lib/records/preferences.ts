@@ -12,6 +12,7 @@ export const preferencesSchema = z.object({
   entitlement: z
     .object({ plus: z.boolean(), expiresAt: timestampSchema.nullable() })
     .default({ plus: false, expiresAt: null }),
+  hasHadPlus: z.boolean().default(false),
   lastSyncedAt: timestampSchema.nullable().default(null),
 });
 
