@@ -1,0 +1,11 @@
+import type { CalendarDate } from '../dates';
+
+/** `2607C:wonder:2026-11-14` */
+export function getSailingId(chartId: string, shipId: string, sailDate: CalendarDate): string {
+  return `${chartId}:${shipId}:${sailDate}`;
+}
+
+export function parseSailingId(sailingId: string): { chartId: string; departureId: string } {
+  const [chartId = '', ...departureParts] = sailingId.split(':');
+  return { chartId, departureId: departureParts.join(':') };
+}

@@ -1,0 +1,60 @@
+import { getCabinRank } from '../cabins';
+import { getMonth, type CalendarMonth } from '../dates';
+
+import type { Listing } from './listings';
+
+export const SORT_KEYS = ['date', 'cabin', 'longest', 'shortest', 'port', 'upgrade'] as const;
+
+export type SortKey = (typeof SORT_KEYS)[number];
+
+export const SORT_LABELS: Record<SortKey, string> = {
+  date: 'Soonest',
+  cabin: 'Best cabin',
+  longest: 'Most nights',
+  shortest: 'Fewest nights',
+  port: 'Home port',
+  upgrade: 'Closest upgrade',
+};
+
+export interface MonthHeader {
+  month: CalendarMonth;
+  count: number;
+}
+
+const SORT_VALUE_GETTERS: Record<Exclude<SortKey, 'date'>, (item: Listing) => number | string> = {
+  cabin: ({ offer }) => -(getCabinRank(offer.cabinType) * 2 + Number(offer.guestCount === 2)),
+  longest: ({ sailing }) => -sailing.nights,
+  shortest: ({ sailing }) => sailing.nights,
+  port: ({ sailing }) => sailing.homePort,
+  upgrade: ({ upgradeLine }) =>
+    upgradeLine?.kind === 'upgrade' ? upgradeLine.pointsNeeded : Infinity,
+};
+
+function groupListings<K>(
+  listings: readonly Listing[],
+  getKey: (listing: Listing) => K,
+): Map<K, Listing[]> {
+  const groups = new Map<K, Listing[]>();
+  listings.forEach((listing) => {
+    const key = getKey(listing);
+    const group = groups.get(key);
+    if (group) group.push(listing);
+    else groups.set(key, [listing]);
+  });
+  return groups;
+}
+
+/** `listings` is ascending by sail date, and ties keep that order. */
+export function sortListings(listings: readonly Listing[], sortKey: SortKey): readonly Listing[] {
+  if (sortKey === 'date') return listings;
+  // Every sort value has few distinct values, so grouping costs less than comparing listings.
+  const groups = groupListings(listings, SORT_VALUE_GETTERS[sortKey]);
+  const sortedGroups = [...groups].sort((a, b) => (a[0] < b[0] ? -1 : 1)).map((entry) => entry[1]);
+  return new Array<Listing>().concat(...sortedGroups);
+}
+
+/** Puts a header before each month's listings. `listings` is ascending by sail date. */
+export function insertMonthHeaders(listings: readonly Listing[]): (MonthHeader | Listing)[] {
+  const groups = groupListings(listings, ({ sailing }) => getMonth(sailing.sailDate));
+  return [...groups].flatMap(([month, group]) => [{ month, count: group.length }, ...group]);
+}
