@@ -16,7 +16,7 @@ REPOSITORY_DIRECTORY = Path(__file__).resolve().parents[2]
 
 def render_generated_files() -> dict[str, str]:
     """Return each generated file's text, keyed by its path in the repository."""
-    api = current_app.extensions["flask-smorest"]["apis"][""]["ext_obj"]
+    api = current_app.extensions["api"]
     documents = {
         "server/openapi.json": api.spec.to_dict(),
         "constants/ships.json": BundledShipSchema(many=True).dump(KNOWN_SHIPS.values()),

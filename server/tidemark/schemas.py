@@ -78,6 +78,20 @@ class ChartRowSchema(CamelCaseSchema):
     onboard_credit_usd = fields.Integer(allow_none=True)
 
 
+class ParsedRowSchema(ChartRowSchema):
+    """A line of `flask catalog parse`. An index row has only offerCode, tierId and minPoints."""
+
+    offer_code = fields.String()
+    ship_id = fields.String()
+    home_port = fields.String()
+    sail_date = fields.Date()
+    nights = fields.Integer()
+    region = fields.String()
+    itinerary = fields.String()
+    free_play_usd = fields.Integer(allow_none=True)
+    min_points = fields.Integer()
+
+
 class CatalogSchema(CamelCaseSchema):
     version = fields.String(metadata={"description": "Opaque. Send it back as `since`."})
     next_chart_date = fields.Date(allow_none=True)

@@ -1,0 +1,46 @@
+"""Reads delimited text."""
+
+import csv
+import io
+from collections.abc import Iterator
+
+from tidemark.errors import FlyerError
+from tidemark.flyers.columns import is_header
+from tidemark.flyers.tables import Record, TableRow, extract_records
+
+DELIMITERS = ",;\t|"
+
+
+def read_csv_records(file_name: str, content: bytes) -> Iterator[Record]:
+    try:
+        text = content.decode("utf-8-sig")
+    except UnicodeDecodeError as error:
+        line_number = content.count(b"\n", 0, error.start) + 1
+        raise FlyerError(
+            f"{file_name}, line {line_number}", "text is not UTF-8; save the file as CSV UTF-8"
+        ) from error
+    return extract_records(_read_rows(file_name, text, _find_delimiter(text)))
+
+
+def _find_delimiter(text: str) -> str:
+    """Return the delimiter of the header line; titles and values may contain the others."""
+    for line in io.StringIO(text, newline=""):
+        for delimiter in DELIMITERS:
+            if is_header(line.split(delimiter)):
+                return delimiter
+    return DELIMITERS[0]
+
+
+def _read_rows(file_name: str, text: str, delimiter: str) -> Iterator[TableRow]:
+    reader = csv.reader(io.StringIO(text, newline=""), delimiter=delimiter, skipinitialspace=True)
+    line_number = 1
+    try:
+        for cells in reader:
+            location = f"{file_name}, line {line_number}"
+            # An unclosed quote would otherwise swallow the following rows into one cell.
+            if any("\n" in cell and cell.count(delimiter) >= len(cells) > 1 for cell in cells):
+                raise FlyerError(location, "a quoted value is not closed")
+            yield TableRow(location, cells)
+            line_number = reader.line_num + 1
+    except csv.Error as error:
+        raise FlyerError(f"{file_name}, line {line_number}", f"invalid CSV: {error}") from error

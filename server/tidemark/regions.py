@@ -1,0 +1,42 @@
+"""Derives a sailing's region, which flyers do not state."""
+
+import re
+
+from tidemark.ports import DEFAULT_REGIONS_BY_PORT
+from tidemark.text import build_key
+
+UNKNOWN_REGION = "Other"
+
+# The first match wins, so crossings precede the regions that they visit. Each pattern matches
+# the start of a word, because flyers truncate itineraries.
+_ITINERARY_PATTERNS = {
+    "Transatlantic": "transatl",
+    "Transpacific": "transpac|tokyo to (los angeles|vancouver|seattle)",
+    "Panama Canal": "panama canal",
+    "Alaska": "alaska|hubbard",
+    "Hawaii": "hawaii",
+    "Caribbean": "carib|cari$|to san juan",
+    "Bermuda": "bermuda",
+    "Bahamas": "bahama|perfect day(?! mexico)|cococay",
+    "Canada & New England": "canada|new england",
+    "Mexico (Pacific)": "cabo|ensenada|catalina|mazatlan|vallarta|mexican riviera",
+    "Pacific Coast": "pacific coast|vancouver to (los angeles|san diego)",
+    "Repositioning": "to (cape liberty|cape town|baltimore|boston|brisbane|miami|singapore)",
+    "Australia & South Pacific": "south pacific|new zealand|queensland|hobart|tasmania|australia",
+    "Asia": "japan|korea|vietnam|thailand|malaysia|taiwan|okinawa|penang|phuket",
+    "Mediterranean": "mediterr|greek|greece|italy|croatia|adriatic|turkey|cyprus",
+    "Northern Europe": "norw|fjord|bruges|hamburg|baltic|scandinav|iceland|british isles",
+    "Iberia": "spain|spanish|portugal|canar",
+}
+_REGION_PATTERNS = {
+    region: re.compile(rf"\b({pattern})") for region, pattern in _ITINERARY_PATTERNS.items()
+}
+
+
+def derive_region(itinerary: str, home_port: str) -> str:
+    """Return the region that `itinerary` names, else the default region of `home_port`."""
+    key = build_key(itinerary)
+    for region, pattern in _REGION_PATTERNS.items():
+        if pattern.search(key):
+            return region
+    return DEFAULT_REGIONS_BY_PORT.get(home_port, UNKNOWN_REGION)
