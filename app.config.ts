@@ -1,6 +1,7 @@
 import type { ConfigContext, ExpoConfig } from 'expo/config';
 import { z } from 'zod';
 
+const APP_VERSION = '1.0.0';
 const BLACK = '#000000';
 
 const httpsUrlSchema = z.string().url().startsWith('https://');
@@ -34,6 +35,8 @@ type Environment = z.infer<typeof developmentEnvironmentSchema>;
 
 /** The values that the app reads at run time through expo-constants. */
 export interface BuildSettings {
+  appVersion: string;
+  androidPackage: string;
   apiUrl: string;
   plusProductId: string;
   termsUrl: string;
@@ -132,6 +135,8 @@ function createPlugins(environment: Environment): ExpoConfig['plugins'] {
       'expo-build-properties',
       { android: { extraMavenRepos: ['../../node_modules/@notifee/react-native/android/libs'] } },
     ],
+    '@bacons/apple-targets',
+    './plugins/with-android-resources',
     // Uploads source maps during a release build.
     ...(environment.SENTRY_DSN ? ['@sentry/react-native/expo'] : []),
   ];
@@ -140,6 +145,8 @@ function createPlugins(environment: Environment): ExpoConfig['plugins'] {
 export default function createConfig({ config }: ConfigContext): ExpoConfig {
   const environment = readEnvironment();
   const settings: BuildSettings = {
+    appVersion: APP_VERSION,
+    androidPackage: environment.ANDROID_PACKAGE,
     apiUrl: environment.API_URL,
     plusProductId: environment.PLUS_PRODUCT_ID,
     termsUrl: environment.TERMS_URL,
@@ -151,7 +158,7 @@ export default function createConfig({ config }: ConfigContext): ExpoConfig {
     name: 'Tidemark',
     slug: 'tidemark',
     scheme: 'tidemark',
-    version: '1.0.0',
+    version: APP_VERSION,
     orientation: 'portrait',
     userInterfaceStyle: 'dark',
     backgroundColor: BLACK,
