@@ -14,7 +14,10 @@ export type PurchaseResult = 'purchased' | 'pending' | 'cancelled';
 export interface Billing {
   /** Resolves to the store's localized yearly price, such as `$19.99`. */
   getPrice(): Promise<string>;
-  /** Queries the store without prompting the user. */
+  /**
+   * Queries the store without prompting the user. Call it on every foreground: on Android it also
+   * retries the acknowledgement without which Google refunds a purchase.
+   */
   getEntitlement(): Promise<Entitlement>;
   /** A `purchased` result also reaches the `onEntitlementChange` listeners. */
   purchase(): Promise<PurchaseResult>;

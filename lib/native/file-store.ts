@@ -1,0 +1,35 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
+
+import type { FileStore } from '@/lib/services/file-store';
+import { requireCloudDriveModule } from '@/modules/cloud-sync';
+
+// Android has the same rule in plugins/backup-rules/.
+const BACKED_UP_PREFIX = 'records/';
+
+export const fileStore: FileStore = {
+  async readText(path) {
+    const file = new File(Paths.document, path);
+    return file.exists ? file.text() : null;
+  },
+
+  async writeText(path, text) {
+    const file = new File(Paths.document, path);
+    file.parentDirectory.create({ intermediates: true, idempotent: true });
+    if (Platform.OS === 'ios' && !path.startsWith(BACKED_UP_PREFIX)) {
+      await requireCloudDriveModule().excludeFromBackup(file.parentDirectory.uri);
+    }
+    file.write(text);
+  },
+
+  async remove(path) {
+    const file = new File(Paths.document, path);
+    if (file.exists) file.delete();
+  },
+
+  async listNames(path) {
+    const directory = new Directory(Paths.document, path);
+    const entries = directory.exists ? directory.list() : [];
+    return entries.filter((entry) => entry instanceof File).map((file) => file.name);
+  },
+};

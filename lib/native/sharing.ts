@@ -1,0 +1,36 @@
+import * as Clipboard from 'expo-clipboard';
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
+
+import type { SharedFile, Sharing } from '@/lib/services/sharing';
+
+const UNIFORM_TYPE_IDS: Record<SharedFile['mimeType'], string> = {
+  'application/json': 'public.json',
+  'text/csv': 'public.comma-separated-values-text',
+};
+
+export const sharing: Sharing = {
+  async shareText(text) {
+    await Share.share({ message: text });
+  },
+
+  // The file stays in the cache: on Android the receiving app reads it after the sheet has closed.
+  async shareFile({ name, mimeType, text }) {
+    const file = new File(Paths.cache, name);
+    file.write(text);
+    await shareAsync(file.uri, { mimeType, UTI: UNIFORM_TYPE_IDS[mimeType] });
+  },
+
+  // Any type is allowed, because mail and messaging apps often relabel a JSON attachment.
+  async pickFile() {
+    const { result: file } = await File.pickFileAsync({ mimeTypes: ['*/*'] });
+    return file && { byteCount: file.size, readText: () => file.text() };
+  },
+
+  async copyText(text) {
+    await Clipboard.setStringAsync(text);
+  },
+
+  readClipboard: () => Clipboard.getStringAsync(),
+};
