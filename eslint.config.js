@@ -35,7 +35,10 @@ module.exports = defineConfig([
     },
   },
   // A jest.mock factory is hoisted above the imports, so it has to use require().
-  { files: ['test/**'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
+  {
+    files: ['test/**', 'e2e/screenshots.spec.ts'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
   {
     files: ['**/*.{ts,tsx}'],
     ignores: ['test/**', 'e2e/**'],

@@ -16,6 +16,9 @@ function createPlatformProject(platform) {
         { ...options, caller: { ...options.caller, supportsReactCompiler: true } },
       ],
     },
+    transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
+      pattern.replace('(?!(', '(?!(@shopify/flash-list|'),
+    ),
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
     moduleNameMapper,
     modulePathIgnorePatterns,
@@ -23,7 +26,8 @@ function createPlatformProject(platform) {
 }
 
 module.exports = {
-  testTimeout: 30_000,
+  // With a cold cache, the first screen test of a worker transforms the whole app.
+  testTimeout: 120_000,
   projects: [
     {
       displayName: 'unit',

@@ -16,7 +16,7 @@ import { useServices } from '@/lib/services/services';
 import { closeScreen } from './ScreenHeader';
 
 interface FormScreenOptions<Input extends FieldValues, Output extends FieldValues> {
-  schema: z.ZodType<Output, z.ZodTypeDef, Input>;
+  schema: z.ZodType<Output, z.ZodTypeDef & { typeName: string }, Input>;
   defaultValues: DefaultValues<Input>;
   /** Resolves to true when the values are stored. On false the form stays open and keeps them. */
   onSave(values: Output): Promise<boolean>;

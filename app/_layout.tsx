@@ -1,0 +1,36 @@
+import { DarkTheme, Stack, ThemeProvider } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactNode } from 'react';
+
+import { ToastProvider } from '@/components/ui/Toast';
+import { colors } from '@/constants/theme';
+
+// A screen that a link or a notification opens gets the tabs below it.
+export const unstable_settings = { anchor: '(tabs)' };
+
+const NAVIGATION_THEME = {
+  ...DarkTheme,
+  colors: { ...DarkTheme.colors, background: colors.background, primary: colors.accent },
+};
+
+const MODAL = { presentation: 'modal', animation: 'slide_from_bottom' } as const;
+
+export default function RootLayout(): ReactNode {
+  useEffect(() => {
+    SplashScreen.hide();
+  }, []);
+
+  return (
+    <ThemeProvider value={NAVIGATION_THEME}>
+      <StatusBar style="light" />
+      <ToastProvider>
+        <Stack screenOptions={{ headerShown: false, animation: 'slide_from_right' }}>
+          <Stack.Screen name="(tabs)" />
+          <Stack.Screen name="cruise-form" options={MODAL} />
+          <Stack.Screen name="log-points" options={MODAL} />
+        </Stack>
+      </ToastProvider>
+    </ThemeProvider>
+  );
+}
