@@ -4,8 +4,8 @@ import { createServer, type AddressInfo } from 'node:net';
 
 import { expect } from '@playwright/test';
 
-const POETRY_RUN = ['--project', 'server', 'run'];
-const FLASK = [...POETRY_RUN, 'flask', '--app', 'tidemark'];
+const PYTHON = 'server/.venv/bin/python';
+const FLASK = ['-m', 'flask', '--app', 'tidemark'];
 const TEST_DATABASE_URL =
   process.env.TEST_DATABASE_URL ?? 'postgresql://postgres@127.0.0.1:5432/tidemark_test';
 
@@ -30,14 +30,14 @@ export async function startCatalogServer(options: CatalogServerOptions) {
   databaseUrl.pathname += `_${options.databaseSuffix}`;
   const env = { ...process.env, DATABASE_URL: databaseUrl.href };
 
-  const prepareCommand = ['python', 'dev/sample_flyers/prepare_database.py', '--reset'];
-  execFileSync('poetry', [...POETRY_RUN, ...prepareCommand, ...options.prepareArguments], { env });
+  const prepareCommand = ['dev/sample_flyers/prepare_database.py', '--reset'];
+  execFileSync(PYTHON, [...prepareCommand, ...options.prepareArguments], { env });
   if (options.importArguments) {
-    execFileSync('poetry', [...FLASK, 'catalog', 'import', ...options.importArguments], { env });
+    execFileSync(PYTHON, [...FLASK, 'catalog', 'import', ...options.importArguments], { env });
   }
 
   const port = await findFreePort();
-  const flask = spawn('poetry', [...FLASK, 'run', '--port', String(port)], {
+  const flask = spawn(PYTHON, [...FLASK, 'run', '--port', String(port)], {
     env,
     stdio: 'ignore',
   });
