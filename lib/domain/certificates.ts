@@ -3,16 +3,23 @@ import { getDefaultChartId, resolveChart, type ChartResolution } from './cruise-
 import { summarizeCruise } from './cruise-summary';
 import { getCruisePhase, type CruiseDates } from './cruises';
 import { addDays, countDays, getMonth, type CalendarDate } from './dates';
-import { formatCount } from './format';
+import { formatCount, formatUsd } from './format';
 import { findOfferCode } from './offer-code';
 import type { Certificate, Cruise, Records } from './records';
-import { findTier } from './tiers';
+import { findTier, formatTier } from './tiers';
 
 export const BOOKING_WINDOW_DAYS = 30;
 export const WARNING_DAYS_LEFT = 10;
 export const CRITICAL_DAYS_LEFT = 4;
 
 export type CertificateStatus = Certificate['status'] | 'expired';
+
+export const CERTIFICATE_STATUS_LABELS: Record<CertificateStatus, string> = {
+  open: 'Open',
+  booked: 'Booked',
+  dismissed: 'Dismissed',
+  expired: 'Expired',
+};
 
 export type Urgency = 'normal' | 'warning' | 'critical';
 
@@ -50,7 +57,7 @@ function getUrgency(daysLeft: number): Urgency {
   return daysLeft <= WARNING_DAYS_LEFT ? 'warning' : 'normal';
 }
 
-export function getDeadline(expiresOn: CalendarDate, today: CalendarDate): Deadline {
+function getDeadline(expiresOn: CalendarDate, today: CalendarDate): Deadline {
   const daysLeft = countDays(today, expiresOn);
   return { expiresOn, daysLeft, urgency: getUrgency(daysLeft) };
 }
@@ -58,6 +65,12 @@ export function getDeadline(expiresOn: CalendarDate, today: CalendarDate): Deadl
 /** `12 days left` or `Last day` */
 export function formatDaysLeft(daysLeft: number): string {
   return daysLeft === 0 ? 'Last day' : `${formatCount(daysLeft, 'day')} left`;
+}
+
+/** `$1,200`, or the tier when the value is unknown. */
+export function formatCertificateTitle({ certificate, tier }: CertificateSummary): string {
+  if (certificate.value !== null) return formatUsd(certificate.value);
+  return tier ? formatTier(tier) : 'Certificate';
 }
 
 /** The chart of the offer code, else the chart of `cruise`. With neither, no chart applies. */
@@ -152,4 +165,15 @@ export function listMissingCertificates(
         : [];
     })
     .sort((a, b) => a.daysLeft - b.daysLeft);
+}
+
+/** The missing certificates to ask the user for, from the day of disembarkation. */
+export function listCertificatePrompts(
+  records: Pick<Records, 'cruises' | 'certificates' | 'pointEntries'>,
+  catalog: CatalogSummary,
+  today: CalendarDate,
+): MissingCertificate[] {
+  return listMissingCertificates(records, catalog, today).filter(
+    ({ cruise }) => cruise.disembarkDate <= today,
+  );
 }

@@ -1,0 +1,61 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Text } from '@/components/ui/Text';
+import { colors } from '@/constants/theme';
+import type { MissingCertificate } from '@/lib/domain/certificates';
+import { putRecord } from '@/lib/domain/changes';
+import { formatShortDate } from '@/lib/domain/dates';
+import { formatTier } from '@/lib/domain/tiers';
+import { useSaveChanges } from '@/lib/records/hooks';
+import { useServices } from '@/lib/services/services';
+
+import { URGENCY_COLORS } from './certificate-colors';
+import { Countdown, Ticket, TicketAction, ticketStyles } from './Ticket';
+
+/** Stands in for the certificate of a cruise that ended with a tier. */
+export function CertificatePrompt({ missing }: { missing: MissingCertificate }): ReactNode {
+  const { dialogs } = useServices();
+  const saveChanges = useSaveChanges();
+  const { cruise, shipName, tier, expiresOn, daysLeft, urgency } = missing;
+  const color = URGENCY_COLORS[urgency];
+
+  async function dismissPrompt(): Promise<void> {
+    const isConfirmed = await dialogs.confirm({
+      title: 'No certificate to track?',
+      message: `This also stops the deadline reminders for ${shipName}. You can still add a certificate from the cruise.`,
+      confirmLabel: 'Dismiss',
+    });
+    if (!isConfirmed) return;
+    await saveChanges(putRecord('cruises', { ...cruise, isCertificatePromptDismissed: true }));
+  }
+
+  const stub = (
+    <>
+      <TicketAction label="Dismiss" color={colors.textSecondary} onPress={dismissPrompt} />
+      <TicketAction
+        label="Add certificate"
+        icon="add"
+        color={colors.accent}
+        onPress={() =>
+          router.push({ pathname: '/certificate-form', params: { cruiseId: cruise.id } })
+        }
+      />
+    </>
+  );
+
+  return (
+    <Ticket color={color} stub={stub}>
+      <View accessible style={ticketStyles.head}>
+        <View style={ticketStyles.headText}>
+          <Text variant="subheading">Add your certificate</Text>
+          <Text variant="detail" color={colors.textSecondary}>
+            {formatTier(tier)} on {shipName}. Book by {formatShortDate(expiresOn)}.
+          </Text>
+        </View>
+        <Countdown daysLeft={daysLeft} color={color} />
+      </View>
+    </Ticket>
+  );
+}

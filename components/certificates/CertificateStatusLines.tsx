@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { colors, spacing } from '@/constants/theme';
+import { CERTIFICATE_STATUS_LABELS, type CertificateSummary } from '@/lib/domain/certificates';
+import { formatShortDate } from '@/lib/domain/dates';
+import { formatUsd } from '@/lib/domain/format';
+
+import { getCertificateColor } from './certificate-colors';
+import { useCruiseCertificates } from './use-certificates';
+
+function StatusLine({ summary }: { summary: CertificateSummary }): ReactNode {
+  const { certificate, status, expiresOn } = summary;
+  const color = getCertificateColor(summary);
+  return (
+    <Row>
+      <Icon name="ticket-outline" size={16} color={color} />
+      <Text variant="detail" color={colors.textSecondary} style={styles.name}>
+        {certificate.value === null ? 'Certificate' : `${formatUsd(certificate.value)} certificate`}
+      </Text>
+      <Text variant="label" color={color}>
+        {status === 'open'
+          ? `Book by ${formatShortDate(expiresOn)}`
+          : CERTIFICATE_STATUS_LABELS[status]}
+      </Text>
+    </Row>
+  );
+}
+
+/** One line per certificate. It holds no control, so it can sit inside a pressable card. */
+export function CertificateStatusLines({ cruiseId }: { cruiseId: string }): ReactNode {
+  const summaries = useCruiseCertificates(cruiseId);
+  if (summaries.length === 0) return null;
+  return (
+    <View style={styles.lines}>
+      {summaries.map((summary) => (
+        <StatusLine key={summary.certificate.id} summary={summary} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  lines: { gap: spacing.sm },
+  name: { flexGrow: 1 },
+});

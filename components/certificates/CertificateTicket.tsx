@@ -1,0 +1,103 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Badge } from '@/components/ui/Badge';
+import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { colors } from '@/constants/theme';
+import {
+  CERTIFICATE_STATUS_LABELS,
+  formatCertificateTitle,
+  formatDaysLeft,
+  type CertificateSummary,
+} from '@/lib/domain/certificates';
+import { formatDate, formatShortDate } from '@/lib/domain/dates';
+import { formatTier } from '@/lib/domain/tiers';
+
+import { BookingDetails } from './BookingDetails';
+import { getCertificateColor } from './certificate-colors';
+import { CopyAction } from './CopyAction';
+import { Countdown, Ticket, TicketAction, ticketStyles } from './Ticket';
+
+interface CertificateTicketProps {
+  summary: CertificateSummary;
+  /** Uses smaller type and names the ship, for a ticket shown away from its cruise. */
+  isCompact?: boolean;
+}
+
+function formatDeadline({ status, expiresOn }: CertificateSummary): string | null {
+  if (status === 'open') return `Book by ${formatShortDate(expiresOn)}`;
+  return status === 'booked' ? null : `Last day to book: ${formatDate(expiresOn)}`;
+}
+
+export function CertificateTicket({
+  summary,
+  isCompact = false,
+}: CertificateTicketProps): ReactNode {
+  const { certificate, status, daysLeft, shipName, tier } = summary;
+  const params = { certificateId: certificate.id };
+  const color = getCertificateColor(summary);
+  const title = formatCertificateTitle(summary);
+  const tierText = tier && certificate.value !== null ? formatTier(tier) : null;
+  const shipText = isCompact ? shipName?.replace(' of the Seas', '') : null;
+  const detail = [formatDeadline(summary), shipText].filter(Boolean).join(' · ');
+  const statusText =
+    status === 'open' ? formatDaysLeft(daysLeft) : CERTIFICATE_STATUS_LABELS[status];
+  const openForm = (): void => router.push({ pathname: '/certificate-form', params });
+
+  const stub = (
+    <>
+      {certificate.offerCode === '' ? (
+        <TicketAction label="Add offer code" color={colors.textSecondary} onPress={openForm} />
+      ) : (
+        <CopyAction name="offer code" text={certificate.offerCode} />
+      )}
+      {status === 'open' && (
+        <TicketAction
+          label="See sailings"
+          icon="chevron-forward"
+          color={colors.accent}
+          onPress={() => router.navigate({ pathname: '/sailings', params })}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Ticket color={color} stub={stub}>
+      <Touchable
+        aria-label={['Edit certificate', title, tierText, detail, statusText]
+          .filter(Boolean)
+          .join(', ')}
+        onPress={openForm}
+        style={ticketStyles.head}
+      >
+        <View style={ticketStyles.headText}>
+          <Row isWrapping style={{ rowGap: 0 }}>
+            <Text variant={isCompact ? 'heading' : 'title'}>{title}</Text>
+            {tierText !== null && (
+              <Text variant="label" color={colors.textSecondary}>
+                {tierText}
+              </Text>
+            )}
+            {!isCompact && <Icon name="create-outline" size={18} />}
+          </Row>
+          {detail !== '' && (
+            <Text variant="detail" color={colors.textSecondary}>
+              {detail}
+            </Text>
+          )}
+        </View>
+        {status === 'open' ? (
+          <Countdown daysLeft={daysLeft} color={color} />
+        ) : (
+          <Badge label={statusText} color={color} />
+        )}
+      </Touchable>
+      {certificate.booking && <BookingDetails booking={certificate.booking} />}
+    </Ticket>
+  );
+}

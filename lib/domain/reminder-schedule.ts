@@ -1,0 +1,142 @@
+import { getShipName, type CatalogSummary } from './catalog';
+import {
+  CRITICAL_DAYS_LEFT,
+  listMissingCertificates,
+  listOpenCertificates,
+  WARNING_DAYS_LEFT,
+  type CertificateSummary,
+  type MissingCertificate,
+} from './certificates';
+import {
+  addDays,
+  formatShortDate,
+  toLocalTimestamp,
+  type CalendarDate,
+  type Timestamp,
+} from './dates';
+import { formatUsd } from './format';
+import { getNextChartDate } from './next-chart-date';
+import type { Cruise, Records } from './records';
+import { REMINDER_HOURS, type Reminder, type ReminderKind } from './reminder';
+import { formatTier } from './tiers';
+
+export interface DatedReminder extends Reminder {
+  /** The local date of `fireAt`. */
+  date: CalendarDate;
+}
+
+/** A notification shows on a locked phone, so its text never contains an offer code. */
+type ReminderContent = Pick<Reminder, 'targetId' | 'title' | 'body' | 'route'>;
+
+function createReminder(
+  kind: ReminderKind,
+  date: CalendarDate,
+  content: ReminderContent,
+): DatedReminder {
+  const id = `${kind}:${content.targetId}:${date}`;
+  return { id, kind, date, fireAt: toLocalTimestamp(date, REMINDER_HOURS[kind]), ...content };
+}
+
+function getCruiseRoute(cruise: Cruise): string {
+  return `/cruises/${encodeURIComponent(cruise.id)}`;
+}
+
+/** A target created after its 4-day reminder gets one on the deadline itself. */
+function createDeadlineReminders(
+  expiresOn: CalendarDate,
+  createdAt: Timestamp,
+  content: Omit<ReminderContent, 'title'>,
+): DatedReminder[] {
+  const createAdvanceReminder = (kind: ReminderKind, daysLeft: number): DatedReminder =>
+    createReminder(kind, addDays(expiresOn, -daysLeft), {
+      ...content,
+      title: `${daysLeft} days left to book`,
+    });
+  const first = createAdvanceReminder('cert_10d', WARNING_DAYS_LEFT);
+  const second = createAdvanceReminder('cert_4d', CRITICAL_DAYS_LEFT);
+  if (createdAt < second.fireAt) return [first, second];
+  return [createReminder('cert_deadline', expiresOn, { ...content, title: 'Last day to book' })];
+}
+
+export function createCertificateReminders(summary: CertificateSummary): DatedReminder[] {
+  const { certificate, cruise, shipName, expiresOn } = summary;
+  const value = certificate.value === null ? '' : `${formatUsd(certificate.value)} `;
+  const origin = shipName === null ? '' : ` from ${shipName}`;
+  return createDeadlineReminders(expiresOn, certificate.createdAt, {
+    targetId: certificate.id,
+    body: `Book your ${value}certificate${origin} by ${formatShortDate(expiresOn)}.`,
+    route: cruise ? getCruiseRoute(cruise) : '/',
+  });
+}
+
+function createMissingCertificateReminders(missing: MissingCertificate): DatedReminder[] {
+  const { cruise, shipName, tier, expiresOn } = missing;
+  return createDeadlineReminders(expiresOn, cruise.createdAt, {
+    targetId: cruise.id,
+    body: `You reached the ${formatTier(tier)} on ${shipName}. Add your certificate and book by ${formatShortDate(expiresOn)}.`,
+    route: `/certificate-form?cruiseId=${encodeURIComponent(cruise.id)}`,
+  });
+}
+
+function createRedeemReminders(cruise: Cruise, catalog: CatalogSummary): DatedReminder[] {
+  const lastFullDay = addDays(cruise.disembarkDate, -1);
+  if (lastFullDay < cruise.sailDate) return [];
+
+  const shipName = getShipName(catalog.ships, cruise.shipId);
+  const target = { targetId: cruise.id, route: getCruiseRoute(cruise) };
+  return [
+    createReminder('redeem_afternoon', lastFullDay, {
+      ...target,
+      title: 'Redeem your points today',
+      body: `It’s the last full day on ${shipName}. The FreePlay bonus also needs a next-cruise deposit made on board.`,
+    }),
+    createReminder('redeem_evening', lastFullDay, {
+      ...target,
+      title: 'Last night to redeem your points',
+      body: `Points left on your card are lost when you leave ${shipName} tomorrow.`,
+    }),
+  ];
+}
+
+function createChartReminders(catalog: CatalogSummary, today: CalendarDate): DatedReminder[] {
+  const nextChartDate = getNextChartDate(catalog, today);
+  if (!nextChartDate) return [];
+  return [
+    createReminder('chart_drop', nextChartDate.date, {
+      targetId: 'catalog',
+      title: 'New reward chart expected today',
+      body: 'See which sailings and cabins are on it.',
+      route: '/sailings',
+    }),
+  ];
+}
+
+/** Today's and later reminders, earliest first. Today's include those whose time has passed. */
+export function listReminders(
+  records: Pick<Records, 'cruises' | 'certificates' | 'pointEntries'>,
+  catalog: CatalogSummary,
+  disabledKinds: readonly ReminderKind[],
+  today: CalendarDate,
+): DatedReminder[] {
+  return [
+    ...listOpenCertificates(records, catalog, today).flatMap(createCertificateReminders),
+    ...listMissingCertificates(records, catalog, today).flatMap(createMissingCertificateReminders),
+    ...records.cruises
+      .filter(({ disembarkDate }) => disembarkDate > today)
+      .flatMap((cruise) => createRedeemReminders(cruise, catalog)),
+    ...createChartReminders(catalog, today),
+  ]
+    .filter(({ kind, date }) => date >= today && !disabledKinds.includes(kind))
+    .sort((a, b) => a.fireAt - b.fireAt || (a.id < b.id ? -1 : 1));
+}
+
+/** Keeps the order of `reminders`. */
+export function groupRemindersByDate(
+  reminders: readonly DatedReminder[],
+): [date: CalendarDate, reminders: DatedReminder[]][] {
+  const groups = new Map<CalendarDate, DatedReminder[]>();
+  for (const reminder of reminders) {
+    groups.set(reminder.date, [...(groups.get(reminder.date) ?? []), reminder]);
+  }
+  return [...groups];
+}
