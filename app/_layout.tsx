@@ -3,6 +3,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
 
+import { useReminderPresses } from '@/components/reminders/use-reminder-presses';
 import { ToastProvider } from '@/components/ui/Toast';
 import { colors } from '@/constants/theme';
 
@@ -17,6 +18,7 @@ const NAVIGATION_THEME = {
 const MODAL = { presentation: 'modal', animation: 'slide_from_bottom' } as const;
 
 export default function RootLayout(): ReactNode {
+  useReminderPresses();
   useEffect(() => {
     SplashScreen.hide();
   }, []);

@@ -4,6 +4,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { screenStyles } from '@/components/ui/Screen';
 import { CatalogProvider } from '@/lib/catalog/CatalogProvider';
+import { ReconcileProvider } from '@/lib/records/ReconcileProvider';
 import { ServicesContext, type Services } from '@/lib/services/services';
 import { TimeProvider } from '@/lib/services/time';
 
@@ -23,7 +24,9 @@ export function AppProviders({ services, children }: AppProvidersProps): ReactNo
           <KeyboardProvider>
             <TimeProvider>
               <StorageProvider>
-                <CatalogProvider>{children}</CatalogProvider>
+                <CatalogProvider>
+                  <ReconcileProvider>{children}</ReconcileProvider>
+                </CatalogProvider>
               </StorageProvider>
             </TimeProvider>
           </KeyboardProvider>
