@@ -1,6 +1,13 @@
 import type { Timestamp } from './dates';
 import type { Draft, SyncedRecord } from './records';
-import { COLLECTION_NAMES, type CollectionName, type RecordOf, type Snapshot } from './snapshot';
+import {
+  buildSnapshot,
+  COLLECTION_NAMES,
+  snapshotSchema,
+  type CollectionName,
+  type RecordOf,
+  type Snapshot,
+} from './snapshot';
 
 export interface Change {
   collection: CollectionName;
@@ -28,15 +35,22 @@ export function getNextTimestamp(snapshot: Snapshot, now: Timestamp): Timestamp 
   return Math.max(now, latest + 1);
 }
 
+/** Throws for a record that breaks its schema, which would make the stored file unreadable. */
 export function applyChanges(
   snapshot: Snapshot,
   changes: readonly Change[],
   now: Timestamp,
 ): Snapshot {
   const updatedAt = getNextTimestamp(snapshot, now);
-  return changes.reduce((current, { collection, record }) => {
-    const existing: SyncedRecord[] = current[collection];
-    const others = existing.filter(({ id }) => id !== record.id);
-    return { ...current, [collection]: [...others, { ...record, updatedAt }] };
-  }, snapshot);
+  return buildSnapshot(snapshot.resetAt, (name) => {
+    const existing: SyncedRecord[] = snapshot[name];
+    const schema = snapshotSchema.shape[name].element;
+    const changedById = new Map(
+      changes
+        .filter(({ collection }) => collection === name)
+        .map(({ record }) => [record.id, schema.parse({ ...record, updatedAt })]),
+    );
+    if (changedById.size === 0) return existing;
+    return [...existing.filter(({ id }) => !changedById.has(id)), ...changedById.values()];
+  });
 }

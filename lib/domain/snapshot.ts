@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import type { Timestamp } from './dates';
 import {
   certificateSchema,
   checklistItemSchema,
@@ -9,6 +10,7 @@ import {
   savedSailingSchema,
   syncedRecordSchema,
   timestampSchema,
+  type SyncedRecord,
 } from './records';
 
 export const SCHEMA_VERSION = 1;
@@ -17,7 +19,7 @@ const tombstoneSchema = syncedRecordSchema.extend({ isDeleted: z.literal(true) }
 
 /** Every synced record, with a tombstone in place of each deleted one. */
 export const snapshotSchema = z.object({
-  /** The time of the last "Delete all data", or 0. Records that are not newer are dropped. */
+  /** The time of the last "Delete all data", or 0. It marks the reset; tombstones carry it out. */
   resetAt: timestampSchema,
   cruises: z.array(cruiseSchema.or(tombstoneSchema)),
   pointEntries: z.array(pointEntrySchema.or(tombstoneSchema)),
@@ -48,4 +50,13 @@ export const COLLECTION_NAMES = Object.keys(EMPTY_SNAPSHOT).filter(
 
 export function isLive<T extends object>(record: T | Tombstone): record is T {
   return !('isDeleted' in record);
+}
+
+/** Builds a snapshot from one call of `getRecords` per collection, which must keep its type. */
+export function buildSnapshot(
+  resetAt: Timestamp,
+  getRecords: (name: CollectionName) => readonly SyncedRecord[],
+): Snapshot {
+  const collections = Object.fromEntries(COLLECTION_NAMES.map((name) => [name, getRecords(name)]));
+  return { resetAt, ...collections } as Snapshot;
 }

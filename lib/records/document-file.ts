@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { parseJson, readSchemaVersion, stringifyAscii } from '@/lib/domain/json';
 import type { FileStore } from '@/lib/services/file-store';
 
 export class NewerVersionError extends Error {
@@ -27,19 +28,16 @@ export interface DocumentFile<T> {
   load(): Promise<LoadedDocument<T>>;
   /** Call `load` first, and do not overlap calls. */
   save(value: T): Promise<void>;
+  /** Removes the previous version and the archived damaged files. Do not overlap it with `save`. */
+  removeOldCopies(): Promise<void>;
 }
 
 type Slot<T> =
   { status: 'absent' } | { status: 'damaged' } | { status: 'valid'; sequence: number; value: T };
 
-const versionSchema = z.object({ schemaVersion: z.number() });
-
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
+/** The directory that keeps the unreadable files of the document at `path`. */
+export function getArchiveDirectory(path: string): string {
+  return `${path}-damaged`;
 }
 
 /**
@@ -56,6 +54,7 @@ export function createDocumentFile<T>(
     data: z.unknown(),
   });
   const slotPaths = [`${path}.a.json`, `${path}.b.json`] as const;
+  const archiveDirectory = getArchiveDirectory(path);
   let nextPath: string = slotPaths[0];
   let sequence = 0;
   let damagedPaths: string[] = [];
@@ -69,7 +68,7 @@ export function createDocumentFile<T>(
     if (text === null) return { status: 'absent' };
 
     const json = parseJson(text);
-    const fileVersion = versionSchema.safeParse(json).data?.schemaVersion ?? schemaVersion;
+    const fileVersion = readSchemaVersion(json) ?? schemaVersion;
     if (fileVersion > schemaVersion) throw new NewerVersionError(slotPath, fileVersion);
 
     const envelope = envelopeSchema.safeParse(json).data;
@@ -81,7 +80,6 @@ export function createDocumentFile<T>(
   async function archiveDamagedSlot(slotPath: string): Promise<void> {
     const text = await fileStore.readText(slotPath);
     if (text === null) return;
-    const archiveDirectory = `${path}-damaged`;
     const archiveCount = (await fileStore.listNames(archiveDirectory)).length;
     await fileStore.writeText(`${archiveDirectory}/${archiveCount + 1}.txt`, text);
     await fileStore.remove(slotPath);
@@ -107,7 +105,7 @@ export function createDocumentFile<T>(
       for (const slotPath of damagedPaths) await archiveDamagedSlot(slotPath);
       damagedPaths = [];
 
-      const text = JSON.stringify({ schemaVersion, sequence: sequence + 1, data: value });
+      const text = stringifyAscii({ schemaVersion, sequence: sequence + 1, data: value });
       try {
         await fileStore.writeText(nextPath, text);
       } catch (error) {
@@ -117,6 +115,13 @@ export function createDocumentFile<T>(
       }
       sequence += 1;
       nextPath = getOtherPath(nextPath);
+    },
+
+    async removeOldCopies() {
+      await fileStore.remove(nextPath);
+      for (const name of await fileStore.listNames(archiveDirectory)) {
+        await fileStore.remove(`${archiveDirectory}/${name}`);
+      }
     },
   };
 }

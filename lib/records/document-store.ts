@@ -12,6 +12,8 @@ export interface DocumentStore<T> extends Omit<StoreApi<T>, 'setState'> {
    * leaves the state unchanged. Returning the current value skips the write.
    */
   update(transform: (current: T) => T): Promise<void>;
+  /** Removes every file but the current version, so that deleted content leaves the disk. */
+  removeOldCopies(): Promise<void>;
 }
 
 export async function openDocumentStore<T extends object>(
@@ -31,14 +33,17 @@ export async function openDocumentStore<T extends object>(
     setState(next, true);
   }
 
+  function enqueue(task: () => Promise<void>): Promise<void> {
+    const result = queue.then(task);
+    // The caller handles the rejection; the queue only waits for it.
+    queue = Promise.allSettled([result]);
+    return result;
+  }
+
   return {
     ...store,
     hasDamagedFile,
-    update(transform) {
-      const result = queue.then(() => applyTransform(transform));
-      // The caller handles the rejection; the queue only waits for it.
-      queue = Promise.allSettled([result]);
-      return result;
-    },
+    update: (transform) => enqueue(() => applyTransform(transform)),
+    removeOldCopies: () => enqueue(file.removeOldCopies),
   };
 }

@@ -15,6 +15,8 @@ import type { FileStore } from '@/lib/services/file-store';
 import { openDocumentStore, type DocumentStore } from './document-store';
 import { preferencesSchema, type Preferences } from './preferences';
 
+export const RECORDS_PATH = 'records/records';
+
 export interface AppStorage {
   snapshotStore: DocumentStore<Snapshot>;
   /** The visible records of `snapshotStore`. A collection keeps its identity until it changes. */
@@ -40,7 +42,7 @@ export async function openStorage(fileStore: FileStore): Promise<AppStorage> {
   const [snapshotStore, preferencesStore] = await Promise.all([
     openDocumentStore(
       fileStore,
-      { path: 'records/records', schemaVersion: SCHEMA_VERSION, schema: snapshotSchema },
+      { path: RECORDS_PATH, schemaVersion: SCHEMA_VERSION, schema: snapshotSchema },
       EMPTY_SNAPSHOT,
     ),
     openDocumentStore(
