@@ -1,7 +1,12 @@
 const { cp } = require('node:fs/promises');
 const path = require('node:path');
 
-const { AndroidConfig, withAndroidManifest, withDangerousMod } = require('expo/config-plugins');
+const {
+  AndroidConfig,
+  withAndroidManifest,
+  withAndroidStyles,
+  withDangerousMod,
+} = require('expo/config-plugins');
 
 /** Destinations under res/, by source path. */
 const RESOURCES = {
@@ -36,8 +41,22 @@ function withBackupRules(config) {
   });
 }
 
+/** @type {import('expo/config-plugins').ConfigPlugin} */
+function withAccentColor(config) {
+  return withAndroidStyles(config, (modConfig) => {
+    modConfig.modResults = AndroidConfig.Styles.assignStylesValue(modConfig.modResults, {
+      add: true,
+      parent: AndroidConfig.Styles.getAppThemeGroup(),
+      name: 'colorAccent',
+      value: '@color/colorPrimary',
+    });
+    return modConfig;
+  });
+}
+
 /**
- * Adds the backup rules, and the status-bar icon that notifee looks up by name.
+ * Adds the backup rules, the status-bar icon that notifee looks up by name, and the accent color of
+ * the system's dialogs and text cursors.
  * @type {import('expo/config-plugins').ConfigPlugin}
  */
-module.exports = (config) => withBackupRules(withResourceFiles(config));
+module.exports = (config) => withAccentColor(withBackupRules(withResourceFiles(config)));
