@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
-import { findFiles, PROJECT_ROOT, runPackageCommand, useTemporaryDirectory } from './support';
+import { findFiles, PROJECT_ROOT, runPackageCommand, runInTemporaryDirectory } from './support';
 
 const PLATFORMS = ['ios', 'android'];
 const DEVELOPMENT_SOURCE_PATTERN = /^\/(dev|test|e2e|scripts)\//;
@@ -38,7 +38,7 @@ function checkBundle(outputDirectory: string, platform: string): void {
 }
 
 export function checkBundles(): Promise<void> {
-  return useTemporaryDirectory((outputDirectory) => {
+  return runInTemporaryDirectory((outputDirectory) => {
     const args = [
       ...['export', '--source-maps', '--output-dir', outputDirectory],
       ...PLATFORMS.flatMap((platform) => ['--platform', platform]),

@@ -8,7 +8,7 @@ import {
   PROJECT_ROOT,
   RELEASE_ENVIRONMENT,
   runPackageCommand,
-  useTemporaryDirectory,
+  runInTemporaryDirectory,
 } from './support';
 
 const PREBUILD_INPUTS = [
@@ -137,7 +137,7 @@ function checkAutolinking(projectDirectory: string): void {
 
 /** Runs on a copy of the project, because prebuild writes to the directory that it runs in. */
 export function checkPrebuild(): Promise<void> {
-  return useTemporaryDirectory(async (directory) => {
+  return runInTemporaryDirectory(async (directory) => {
     for (const input of PREBUILD_INPUTS) {
       cpSync(path.join(PROJECT_ROOT, input), path.join(directory, input), { recursive: true });
     }

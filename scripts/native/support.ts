@@ -29,7 +29,7 @@ export function runPackageCommand(command: string, args: string[], cwd: string):
   });
 }
 
-export async function useTemporaryDirectory(
+export async function runInTemporaryDirectory(
   run: (directory: string) => Promise<void> | void,
 ): Promise<void> {
   const directory = mkdtempSync(path.join(tmpdir(), 'tidemark-'));

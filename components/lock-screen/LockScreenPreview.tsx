@@ -1,0 +1,112 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { ProgressRing } from '@/components/ui/ProgressRing';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { colors, getShipClassGradient, radii, spacing } from '@/constants/theme';
+import { formatTime } from '@/lib/domain/dates';
+import type { LockScreenEntry } from '@/lib/domain/lock-screen';
+import { useNow } from '@/lib/services/time';
+
+const WALLPAPER = getShipClassGradient(undefined);
+const MAX_FULL_SIZE_VALUE_LENGTH = '99,999'.length;
+
+/** Mirrors `CruiseCard` in targets/widget/CruiseViews.swift. */
+function ActivityCard({ entry }: { entry: LockScreenEntry }): ReactNode {
+  const valueVariant = entry.value.length > MAX_FULL_SIZE_VALUE_LENGTH ? 'caption' : 'bodyStrong';
+  return (
+    <Row gap={spacing.md} style={styles.card}>
+      <ProgressRing fraction={entry.fraction} size={76} strokeWidth={6}>
+        <Text aria-label={entry.headline} variant={valueVariant} allowFontScaling={false}>
+          {entry.value}
+        </Text>
+      </ProgressRing>
+      <View style={styles.text}>
+        <Text variant="label" color={colors.accent}>
+          {entry.status}
+        </Text>
+        <Text variant="bodyStrong">{entry.shipName}</Text>
+        <Text variant="detail" color={colors.textSecondary}>
+          {entry.detail}
+        </Text>
+      </View>
+    </Row>
+  );
+}
+
+/** Mirrors the ongoing notification in lib/native/notifications.ts. */
+function NotificationCard({ entry }: { entry: LockScreenEntry }): ReactNode {
+  return (
+    <View style={[styles.card, styles.notification]}>
+      <Text variant="caption" color={colors.textSecondary}>
+        Tidemark · {entry.shipName}
+      </Text>
+      <Text variant="bodyStrong">
+        {entry.headline} · {entry.status}
+      </Text>
+      <Text variant="detail" color={colors.textSecondary}>
+        {entry.detail}
+      </Text>
+      <ProgressBar fraction={entry.fraction} />
+    </View>
+  );
+}
+
+const EntryCard = Platform.OS === 'android' ? NotificationCard : ActivityCard;
+
+interface LockScreenPreviewProps {
+  /** Null when the lock screen shows nothing. */
+  entry: LockScreenEntry | null;
+  /** Shown in place of a null `entry`. */
+  emptyMessage: string;
+}
+
+export function LockScreenPreview({ entry, emptyMessage }: LockScreenPreviewProps): ReactNode {
+  const now = useNow();
+  return (
+    <LinearGradient colors={WALLPAPER} style={styles.wallpaper}>
+      <View aria-hidden style={styles.clock}>
+        <Icon name="lock-closed" size={14} color={colors.textOnGradient} />
+        <Text variant="title" color={colors.textOnGradient} isTabular>
+          {formatTime(now)}
+        </Text>
+      </View>
+      {entry ? (
+        <EntryCard entry={entry} />
+      ) : (
+        <View style={styles.empty}>
+          <Text variant="detail" color={colors.textOnGradient} isCentered>
+            {emptyMessage}
+          </Text>
+        </View>
+      )}
+    </LinearGradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  wallpaper: {
+    margin: spacing.md,
+    marginTop: 0,
+    padding: spacing.md,
+    gap: spacing.md,
+    borderRadius: radii.control,
+  },
+  clock: { alignItems: 'center', gap: spacing.xxs, paddingTop: spacing.xs },
+  card: { padding: spacing.md, borderRadius: radii.card, backgroundColor: colors.background },
+  notification: { gap: spacing.xs, paddingBottom: spacing.lg },
+  text: { flex: 1, gap: spacing.xxs },
+  empty: {
+    minHeight: 100,
+    justifyContent: 'center',
+    padding: spacing.lg,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.textMuted,
+  },
+});
