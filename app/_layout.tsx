@@ -31,6 +31,9 @@ export default function RootLayout(): ReactNode {
           <Stack.Screen name="(tabs)" />
           <Stack.Screen name="cruise-form" options={MODAL} />
           <Stack.Screen name="log-points" options={MODAL} />
+          <Stack.Screen name="certificate-form" options={MODAL} />
+          <Stack.Screen name="scan" options={MODAL} />
+          <Stack.Screen name="choose-chart" options={MODAL} />
         </Stack>
       </ToastProvider>
     </ThemeProvider>

@@ -27,7 +27,7 @@ function parseToken(token: string): OfferCode | null {
 }
 
 /** Parses `text` as one code in any letter case, ignoring spaces and punctuation. */
-export function parseOfferCode(text: string): OfferCode | null {
+function parseOfferCode(text: string): OfferCode | null {
   return parseToken(text.toUpperCase().split(SEPARATOR_PATTERN).join(''));
 }
 
@@ -36,4 +36,10 @@ export function findOfferCode(text: string): OfferCode | null {
   const tokens = text.toUpperCase().split(SEPARATOR_PATTERN);
   const codes = [parseOfferCode(text), ...tokens.map(parseToken)].filter((code) => code !== null);
   return codes.find(({ tierId }) => tierId !== null) ?? codes[0] ?? null;
+}
+
+/** The text to store on a certificate, which also takes a code that names no chart. */
+export function normalizeOfferCode(text: string): string {
+  const code = text.includes('://') ? findOfferCode(text) : parseOfferCode(text);
+  return code?.text ?? text.trim().toUpperCase();
 }

@@ -1,0 +1,121 @@
+import type { ReactNode } from 'react';
+import { useWatch, type UseFormReturn } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+
+import { OFFER_CODE_INPUT } from '@/components/offer-codes/offer-code-input';
+import { Field } from '@/components/ui/Field';
+import { PickerField } from '@/components/ui/PickerField';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { TextField } from '@/components/ui/TextField';
+import { typography } from '@/constants/theme';
+import type { CertificateFields, CertificateInput } from '@/lib/domain/certificate-form';
+import { CERTIFICATE_STATUS_LABELS, type CertificateSummary } from '@/lib/domain/certificates';
+import { findOfferCode } from '@/lib/domain/offer-code';
+import { certificateSchema } from '@/lib/domain/records';
+import { findTier, formatTier } from '@/lib/domain/tiers';
+
+export interface CertificateFieldsProps {
+  form: UseFormReturn<CertificateInput, unknown, CertificateFields>;
+  /** The certificate with the form's current offer code, expiry and status. */
+  draft: CertificateSummary;
+}
+
+const STATUS_OPTIONS = certificateSchema.shape.status.options.map((value) => ({
+  value,
+  label: CERTIFICATE_STATUS_LABELS[value],
+}));
+
+export function OfferFields({ form, draft }: CertificateFieldsProps): ReactNode {
+  const { control, setValue } = form;
+  const tierId = useWatch({ control, name: 'tierId' });
+  const codeTier = findTier(
+    draft.tiers,
+    findOfferCode(draft.certificate.offerCode)?.tierId ?? null,
+  );
+  const tierOptions = draft.tiers.map((tier) => ({
+    value: tier.id,
+    label: `${formatTier(tier)} · ${tier.id}`,
+  }));
+  if (tierId !== '' && !findTier(draft.tiers, tierId)) {
+    tierOptions.push({ value: tierId, label: `Tier ${tierId}` });
+  }
+
+  function changeOfferCode(text: string): void {
+    setValue('offerCode', text, { shouldDirty: true, shouldValidate: true });
+    const codeTierId = findOfferCode(text)?.tierId;
+    if (codeTierId) setValue('tierId', codeTierId, { shouldDirty: true });
+  }
+
+  return (
+    <>
+      <TextField
+        control={control}
+        name="value"
+        label="Value"
+        placeholder="$0"
+        hint="Leave it empty if you don’t know."
+        keyboardType="decimal-pad"
+        maxFontSizeMultiplier={1.3}
+        style={styles.value}
+      />
+      <TextField
+        {...OFFER_CODE_INPUT}
+        control={control}
+        name="offerCode"
+        onChangeText={changeOfferCode}
+      />
+      <PickerField
+        control={control}
+        name="tierId"
+        label="Tier"
+        icon="ribbon-outline"
+        placeholder="Not known"
+        options={tierOptions}
+        hint={
+          codeTier && codeTier.id !== tierId
+            ? `The offer code is for the ${formatTier(codeTier)}.`
+            : undefined
+        }
+      />
+    </>
+  );
+}
+
+function getStatusHint({
+  certificate: { status, booking },
+}: CertificateSummary): string | undefined {
+  if (booking && status !== 'booked')
+    return 'Saving removes the booked sailing from this certificate.';
+  return status === 'open' ? undefined : 'It stays in your timeline, with no more reminders.';
+}
+
+export function StatusFields({ form, draft }: CertificateFieldsProps): ReactNode {
+  const { status, booking } = draft.certificate;
+  return (
+    <>
+      <Field label="Status" hint={getStatusHint(draft)}>
+        <SegmentedControl
+          label="Status"
+          options={STATUS_OPTIONS}
+          value={status}
+          onChange={(value) => form.setValue('status', value, { shouldDirty: true })}
+        />
+      </Field>
+      {booking && status === 'booked' && (
+        <TextField
+          control={form.control}
+          name="reservationNumber"
+          label="Reservation number"
+          icon="receipt-outline"
+          autoCapitalize="characters"
+          autoCorrect={false}
+          returnKeyType="done"
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  value: { fontFamily: typography.title.fontFamily, fontSize: typography.title.fontSize },
+});
