@@ -16,6 +16,8 @@ worker_class = "gthread"
 threads = 4
 # Longer than a load balancer's usual 60 seconds, so that it never reuses a closing connection.
 keepalive = 75
+# Its default path is in the home directory, which two instances would share.
+control_socket_disable = True
 
 
 def post_worker_init(worker: Any) -> None:

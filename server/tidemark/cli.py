@@ -93,7 +93,8 @@ def list_charts() -> None:
             f"{sum(row_counts):>7,} rows  {'served' if published.is_served else 'not served'}"
         )
     for change in publications.get_recent_publications(LISTED_PUBLICATION_COUNT):
-        click.echo(f"#{change.id:<4}{change.created_at:%Y-%m-%d %H:%M %Z}  {change.description}")
+        timestamp = f"{change.created_at:%Y-%m-%d %H:%M %Z}"
+        click.echo(f"Publication {change.id:<4}{timestamp}  {change.description}")
 
 
 @catalog_commands.command("set-next-date")
@@ -110,7 +111,7 @@ def set_next_date(next_date: datetime) -> None:
 @require_database()
 def roll_back() -> None:
     """Undo the latest import or date change. Repeat to go further back."""
-    click.echo(f"Undid {publications.roll_back()}.")
+    click.echo(f"Rolled back to {publications.roll_back()}.")
 
 
 @catalog_commands.command("refresh")

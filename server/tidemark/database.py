@@ -8,6 +8,7 @@ import click
 import psycopg.errors
 from flask import Flask, current_app
 from flask_migrate import Migrate
+from flask_smorest import abort
 from flask_sqlalchemy import SQLAlchemy
 from sqlalchemy import URL, make_url
 from sqlalchemy.exc import ArgumentError, OperationalError, ProgrammingError
@@ -47,10 +48,8 @@ def init_app(app: Flask) -> None:
         app.config["SQLALCHEMY_DATABASE_URI"] = parse_database_url(app.config["DATABASE_URL"])
         app.config["SQLALCHEMY_ENGINE_OPTIONS"] = ENGINE_OPTIONS
         db.init_app(app)
-
-
-def describe_connection_error(error: OperationalError) -> str:
-    return str(error.orig).partition("\n")[0]
+    else:
+        app.before_request(lambda: abort(503, message=MISSING_URL_MESSAGE))
 
 
 @contextmanager
@@ -61,9 +60,9 @@ def require_database() -> Iterator[None]:
     try:
         yield
     except OperationalError as error:
+        cause = str(error.orig).partition("\n")[0]
         raise click.ClickException(
-            "Cannot use the database: start PostgreSQL or correct DATABASE_URL "
-            f"({describe_connection_error(error)})."
+            f"Cannot use the database: start PostgreSQL or correct DATABASE_URL ({cause})."
         ) from error
     except ProgrammingError as error:
         if not isinstance(error.orig, psycopg.errors.UndefinedTable):

@@ -75,7 +75,7 @@ def set_next_chart_date(next_chart_date: date) -> None:
 
 
 def roll_back() -> str:
-    """Undo the newest change that is not undone yet, and return a description of it."""
+    """Undo the newest change that is not undone yet, and describe the restored state."""
     with lock_catalog() as current:
         target = current.rollback_target
         if target is None and not current.charts and current.next_chart_date is None:
@@ -84,10 +84,11 @@ def roll_back() -> str:
         restored = _build_publication(
             list(get_charts_by_id(target).values()), target.next_chart_date
         )
-        restored.description = f"rollback to {f'#{target.id}' if target.id else 'empty catalog'}"
+        target_name = f"publication {target.id}" if target.id else "the empty catalog"
+        restored.description = f"rollback to {target_name}"
         restored.rollback_target_id = target.rollback_target_id
         db.session.add(restored)
-        return f"#{current.id} ({current.description})"
+        return f"{target_name} (version {restored.version})"
 
 
 def _build_publication(charts: list[ChartRevision], next_chart_date: date | None) -> Publication:

@@ -5,7 +5,7 @@ import io
 from collections.abc import Iterator
 
 from tidemark.errors import FlyerError
-from tidemark.flyers.columns import is_header
+from tidemark.flyers.columns import REQUIRED_FLYER_COLUMNS, is_header
 from tidemark.flyers.tables import Record, TableRow, extract_records
 
 DELIMITERS = ",;\t|"
@@ -37,10 +37,18 @@ def _read_rows(file_name: str, text: str, delimiter: str) -> Iterator[TableRow]:
     try:
         for cells in reader:
             location = f"{file_name}, line {line_number}"
-            # An unclosed quote would otherwise swallow the following rows into one cell.
-            if any("\n" in cell and cell.count(delimiter) >= len(cells) > 1 for cell in cells):
+            if reader.line_num > line_number and _contains_rows(cells, delimiter):
                 raise FlyerError(location, "a quoted value is not closed")
             yield TableRow(location, cells)
             line_number = reader.line_num + 1
     except csv.Error as error:
         raise FlyerError(f"{file_name}, line {line_number}", f"invalid CSV: {error}") from error
+
+
+def _contains_rows(cells: list[str], delimiter: str) -> bool:
+    """Return whether an unclosed quote has pulled the following lines into one of `cells`."""
+    return any(
+        line.count(delimiter) >= len(REQUIRED_FLYER_COLUMNS) - 1
+        for cell in cells
+        for line in cell.splitlines()[1:]
+    )

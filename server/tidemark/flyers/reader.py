@@ -35,10 +35,9 @@ def compute_digest(content: bytes) -> str:
 
 
 def read_flyer_bytes(path: Path) -> bytes:
-    """Return the file's content, cut off just past the size limit."""
     try:
-        with path.open("rb") as file:
-            return file.read(limits.MAX_FILE_BYTES + 1)
+        limits.check_file_size(str(path), path.stat().st_size)
+        return path.read_bytes()
     except OSError as error:
         raise FlyerError(str(path), error.strerror) from error
 
@@ -49,7 +48,6 @@ def read_flyer(path: Path) -> Flyer:
 
 def parse_flyer(file_name: str, content: bytes) -> Flyer:
     """Parse every row of `content`, or raise a FlyerError that names `file_name`."""
-    limits.check_file_size(file_name, len(content))
     records = list(islice(_read_records(file_name, content), limits.MAX_ROW_COUNT + 1))
     limits.check_row_count(file_name, len(records))
     if not records:

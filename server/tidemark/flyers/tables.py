@@ -11,7 +11,13 @@ from tidemark.text import clean_text
 MAX_FOOTER_CELL_COUNT = 3
 EXPECTED_HEADER = ", ".join(REQUIRED_FLYER_COLUMNS)
 
+_LETTER_OR_DIGIT = re.compile(r"[^\W_]")
 _OFFER_CODE_OR_SHIP = re.compile(r"^[0-9O]{4}[A-Z]+[0-9]|of the seas\W*$", re.IGNORECASE)
+# Values that identify an optional column whose header is misspelled or has been renamed.
+_OPTIONAL_COLUMN_VALUES = {
+    Column.OFFER_TYPE: re.compile(r"cruise fare for [12] guests?", re.IGNORECASE),
+    Column.FREE_PLAY: re.compile(r"\$[0-9,]+ free ?play", re.IGNORECASE),
+}
 
 
 class TableRow(NamedTuple):
@@ -41,7 +47,7 @@ def extract_records(rows: Iterable[TableRow]) -> Iterator[Record]:
         cells = [clean_text(cell) for cell in raw_cells]
         filled_count = len(cells) - cells.count("")
         is_wide = filled_count > MAX_FOOTER_CELL_COUNT
-        if filled_count == 0:
+        if not any(map(_LETTER_OR_DIGIT.search, cells)):
             continue
         if is_header(cells):
             indexes = _read_header(location, cells)
@@ -61,8 +67,17 @@ def extract_records(rows: Iterable[TableRow]) -> Iterator[Record]:
                 f"quote any value that contains the delimiter (last cell: {cells[-1]!r})",
             )
         else:
+            _check_optional_columns(location, cells, indexes)
             cells += [""] * (header_length - len(cells))
             yield Record(location, {column: cells[index] for column, index in indexes.items()})
+
+
+def _check_optional_columns(
+    location: str, cells: Sequence[str], indexes: Mapping[Column, int]
+) -> None:
+    for column, pattern in _OPTIONAL_COLUMN_VALUES.items():
+        if column not in indexes and (value := next(filter(pattern.fullmatch, cells), None)):
+            raise FlyerError(location, f"{value!r} is not under the header {column.value!r}")
 
 
 def _read_header(location: str, cells: Sequence[str]) -> dict[Column, int]:
