@@ -1,7 +1,7 @@
 import type { Timestamp } from '@/lib/domain/dates';
 import type { CollectionName, Snapshot } from '@/lib/domain/snapshot';
 import { parseSnapshotFile } from '@/lib/domain/snapshot-file';
-import type { PickedFile } from '@/lib/services/sharing';
+import type { PickedFile, Sharing } from '@/lib/services/sharing';
 import { MAX_SNAPSHOT_BYTES } from '@/lib/services/sync-store';
 
 export interface Backup {
@@ -39,14 +39,22 @@ function describeInvalidValue([, collection, index]: readonly (string | number)[
   return `${subject} has a missing or damaged value. Export the backup again, or choose an earlier one.`;
 }
 
-/** Never rejects. A file that is not valid as a whole gives a message for the user. */
-export async function readBackup(file: PickedFile): Promise<BackupReadResult> {
+async function readBackup(file: PickedFile): Promise<BackupReadResult> {
   if (file.byteCount > MAX_SNAPSHOT_BYTES) return { errorMessage: ERROR_MESSAGES.oversized };
-  const text = await file.readText().catch(() => null);
-  if (text === null) return { errorMessage: ERROR_MESSAGES.unreadable };
 
-  const parsed = parseSnapshotFile(text);
+  const parsed = parseSnapshotFile(await file.readText());
   if (parsed.status === 'invalid') return { errorMessage: describeInvalidValue(parsed.path) };
   if (parsed.status !== 'valid') return { errorMessage: ERROR_MESSAGES[parsed.status] };
   return { backup: { snapshot: parsed.snapshot, exportedAt: parsed.exportedAt } };
+}
+
+/**
+ * Resolves to null when the user cancels the picker, and to a message for the user when the file
+ * is not valid as a whole. Never rejects.
+ */
+export function pickBackup(sharing: Pick<Sharing, 'pickFile'>): Promise<BackupReadResult | null> {
+  return sharing
+    .pickFile()
+    .then((file) => file && readBackup(file))
+    .catch(() => ({ errorMessage: ERROR_MESSAGES.unreadable }));
 }

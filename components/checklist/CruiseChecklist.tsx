@@ -1,0 +1,80 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { ProgressRing } from '@/components/ui/ProgressRing';
+import { Row } from '@/components/ui/Row';
+import { ShipBackdrop } from '@/components/ui/ShipBackdrop';
+import { Text } from '@/components/ui/Text';
+import { colors, spacing } from '@/constants/theme';
+import { useCatalog } from '@/lib/catalog/hooks';
+import { getShipName } from '@/lib/domain/catalog';
+import { buildChecklist } from '@/lib/domain/checklist';
+import { formatTripDay, getCruisePhase } from '@/lib/domain/cruises';
+import { formatDateRange } from '@/lib/domain/dates';
+import type { Cruise } from '@/lib/domain/records';
+import { useRecords } from '@/lib/records/hooks';
+import { useNow, useToday } from '@/lib/services/time';
+
+import { PhaseSection } from './PhaseSection';
+
+export function CruiseChecklist({ cruise }: { cruise: Cruise }): ReactNode {
+  const { ships } = useCatalog();
+  const today = useToday();
+  const items = useRecords((records) => records.checklistItems);
+  const sections = buildChecklist(cruise, items, useNow());
+
+  const isActive = getCruisePhase(cruise, today) === 'active';
+  const entries = sections.flatMap((section) => section.entries);
+  const doneCount = entries.filter(({ isDone }) => isDone).length;
+
+  return (
+    <>
+      <Card isFlush>
+        <ShipBackdrop
+          shipClass={ships.find(({ id }) => id === cruise.shipId)?.class}
+          hasShip={false}
+        />
+        <Row gap={spacing.md} style={styles.summary}>
+          <View style={styles.titles}>
+            <Text variant="heading">{getShipName(ships, cruise.shipId)}</Text>
+            <Text variant="detail" color={colors.textOnGradient}>
+              {isActive
+                ? formatTripDay(cruise, today)
+                : formatDateRange(cruise.sailDate, cruise.disembarkDate)}
+            </Text>
+          </View>
+          <View accessible role="img" aria-label={`${doneCount} of ${entries.length} items done`}>
+            <ProgressRing fraction={doneCount / entries.length} size={76} strokeWidth={7}>
+              <Text variant="heading" maxFontSizeMultiplier={1.1} isTabular>
+                {doneCount}
+              </Text>
+              <Text
+                variant="caption"
+                color={colors.textOnGradient}
+                maxFontSizeMultiplier={1.1}
+                style={styles.total}
+              >
+                of {entries.length}
+              </Text>
+            </ProgressRing>
+          </View>
+        </Row>
+      </Card>
+      {sections.map((section) => (
+        <PhaseSection
+          key={section.phase}
+          cruiseId={cruise.id}
+          section={section}
+          currentLabel={isActive ? 'Now' : 'Up next'}
+        />
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { padding: spacing.lg, paddingBottom: spacing.xl },
+  titles: { flex: 1, gap: spacing.xxs },
+  total: { marginTop: -spacing.xs },
+});
