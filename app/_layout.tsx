@@ -6,6 +6,8 @@ import { useEffect, type ReactNode } from 'react';
 import { useReminderPresses } from '@/components/reminders/use-reminder-presses';
 import { ToastProvider } from '@/components/ui/Toast';
 import { colors } from '@/constants/theme';
+import { useEntitlementWatcher } from '@/lib/records/entitlement';
+import { usePreferences } from '@/lib/records/hooks';
 
 // A screen that a link or a notification opens gets the tabs below it.
 export const unstable_settings = { anchor: '(tabs)' };
@@ -18,6 +20,8 @@ const NAVIGATION_THEME = {
 const MODAL = { presentation: 'modal', animation: 'slide_from_bottom' } as const;
 
 export default function RootLayout(): ReactNode {
+  const hasOnboarded = usePreferences((preferences) => preferences.hasOnboarded);
+  useEntitlementWatcher();
   useReminderPresses();
   useEffect(() => {
     SplashScreen.hide();
@@ -28,12 +32,19 @@ export default function RootLayout(): ReactNode {
       <StatusBar style="light" />
       <ToastProvider>
         <Stack screenOptions={{ headerShown: false, animation: 'slide_from_right' }}>
-          <Stack.Screen name="(tabs)" />
-          <Stack.Screen name="cruise-form" options={MODAL} />
-          <Stack.Screen name="log-points" options={MODAL} />
-          <Stack.Screen name="certificate-form" options={MODAL} />
-          <Stack.Screen name="scan" options={MODAL} />
-          <Stack.Screen name="choose-chart" options={MODAL} />
+          <Stack.Protected guard={!hasOnboarded}>
+            <Stack.Screen name="onboarding" />
+          </Stack.Protected>
+          <Stack.Protected guard={hasOnboarded}>
+            <Stack.Screen name="(tabs)" />
+            <Stack.Screen name="paywall" options={MODAL} />
+            <Stack.Screen name="checklist-item" options={MODAL} />
+            <Stack.Screen name="cruise-form" options={MODAL} />
+            <Stack.Screen name="log-points" options={MODAL} />
+            <Stack.Screen name="certificate-form" options={MODAL} />
+            <Stack.Screen name="scan" options={MODAL} />
+            <Stack.Screen name="choose-chart" options={MODAL} />
+          </Stack.Protected>
         </Stack>
       </ToastProvider>
     </ThemeProvider>

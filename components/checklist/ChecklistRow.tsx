@@ -1,4 +1,4 @@
-import { selectionAsync } from 'expo-haptics';
+import * as Haptics from 'expo-haptics';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -17,12 +17,12 @@ import { useServices } from '@/lib/services/services';
 export const CHECKBOX_SIZE = 26;
 
 export function ChecklistRow({ entry }: { entry: ChecklistEntry }): ReactNode {
-  const { clock } = useServices();
+  const { clock, errorReporter } = useServices();
   const saveChanges = useSaveChanges();
   const { item, isDone } = entry;
 
   function toggleItem(): void {
-    void selectionAsync();
+    Haptics.selectionAsync().catch(errorReporter.report);
     void saveChanges(putRecord('checklistItems', toggleEntry(entry, clock.getNow())));
   }
 

@@ -17,7 +17,13 @@ import { useToday } from '@/lib/services/time';
 
 import { CruiseChecklist } from './CruiseChecklist';
 
-function CruiseChips({ cruises, selectedId }: { cruises: Cruise[]; selectedId: string }): ReactNode {
+function CruiseChips({
+  cruises,
+  selectedId,
+}: {
+  cruises: Cruise[];
+  selectedId: string;
+}): ReactNode {
   const { ships } = useCatalog();
   return (
     <ScrollView
@@ -69,7 +75,11 @@ export function ChecklistScreen({ cruiseId }: { cruiseId?: string }): ReactNode 
           icon="checkmark-done"
           title="Leave nothing on the ship"
           message="Each cruise gets a checklist for boarding day, every night, the last night and debarkation morning."
-          action={{ label: 'Add a cruise', icon: 'add', onPress: () => router.push('/cruise-form') }}
+          action={{
+            label: 'Add a cruise',
+            icon: 'add',
+            onPress: () => router.push('/cruise-form'),
+          }}
         />
       )}
     </TabScreen>

@@ -98,7 +98,12 @@ export function Onboarding(): ReactNode {
         onScroll={({ nativeEvent }) => handleScroll(nativeEvent.contentOffset.x)}
       >
         {PAGES.map((page, index) => (
-          <OnboardingPage key={page.title} {...page} width={width} isCurrent={index === pageIndex} />
+          <OnboardingPage
+            key={page.title}
+            {...page}
+            width={width}
+            isCurrent={index === pageIndex}
+          />
         ))}
       </ScrollView>
       <View style={styles.footer}>

@@ -5,6 +5,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { screenStyles } from '@/components/ui/Screen';
 import { CatalogProvider } from '@/lib/catalog/CatalogProvider';
 import { ReconcileProvider } from '@/lib/records/ReconcileProvider';
+import { SyncProvider } from '@/lib/records/sync';
 import { ServicesContext, type Services } from '@/lib/services/services';
 import { TimeProvider } from '@/lib/services/time';
 
@@ -25,7 +26,9 @@ export function AppProviders({ services, children }: AppProvidersProps): ReactNo
             <TimeProvider>
               <StorageProvider>
                 <CatalogProvider>
-                  <ReconcileProvider>{children}</ReconcileProvider>
+                  <ReconcileProvider>
+                    <SyncProvider>{children}</SyncProvider>
+                  </ReconcileProvider>
                 </CatalogProvider>
               </StorageProvider>
             </TimeProvider>

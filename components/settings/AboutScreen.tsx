@@ -53,7 +53,11 @@ export function AboutScreen(): ReactNode {
         />
       </ListGroup>
       <ListGroup>
-        <ListRow title="Terms of use" trailing={linkIcon} onPress={() => openUrl(config.termsUrl)} />
+        <ListRow
+          title="Terms of use"
+          trailing={linkIcon}
+          onPress={() => openUrl(config.termsUrl)}
+        />
         <ListRow
           title="Privacy policy"
           trailing={linkIcon}

@@ -35,7 +35,9 @@ export function BackupScreen(): ReactNode {
 
   const footer = (
     <>
-      {picked && <Banner tone="danger" title="Nothing was imported" message={picked.errorMessage} />}
+      {picked && (
+        <Banner tone="danger" title="Nothing was imported" message={picked.errorMessage} />
+      )}
       {hasRecords && <Button label="Export a backup" icon="share-outline" onPress={exportBackup} />}
       <Button
         label="Import a backup"

@@ -54,7 +54,12 @@ export function DeleteDataScreen(): ReactNode {
           onPress={exportBackup}
         />
       )}
-      <Button label="Delete all data" icon="trash-outline" variant="danger" onPress={deleteAllData} />
+      <Button
+        label="Delete all data"
+        icon="trash-outline"
+        variant="danger"
+        onPress={deleteAllData}
+      />
     </>
   );
 

@@ -21,7 +21,8 @@ function RemindersRow(): ReactNode {
   const disabledCount = usePreferences(({ disabledReminderKinds }) => disabledReminderKinds.length);
   const isBlocked = status === 'denied' || status === 'undetermined';
   const kindCount = REMINDER_KINDS.length;
-  const countText = disabledCount === 0 ? 'All on' : `${kindCount - disabledCount} of ${kindCount} on`;
+  const countText =
+    disabledCount === 0 ? 'All on' : `${kindCount - disabledCount} of ${kindCount} on`;
   return (
     <ListRow
       icon={isBlocked ? 'notifications-off' : 'notifications'}
@@ -47,6 +48,7 @@ function SyncRow(): ReactNode {
 }
 
 export function SettingsScreen(): ReactNode {
+  const isLockScreenEnabled = usePreferences((preferences) => preferences.isLockScreenEnabled);
   return (
     <TabScreen title="Settings">
       <DamagedFileBanner />
@@ -54,6 +56,12 @@ export function SettingsScreen(): ReactNode {
       <Section title="On your cruise">
         <ListGroup>
           <RemindersRow />
+          <ListRow
+            icon="phone-portrait"
+            title="Lock screen"
+            subtitle={isLockScreenEnabled ? 'Shows your points' : 'Off'}
+            onPress={() => router.push('/settings/lock-screen')}
+          />
           <ListRow
             icon="location"
             title="Casino finder"

@@ -1,0 +1,12 @@
+import type { ReactNode } from 'react';
+
+import { LockScreenSettings } from '@/components/lock-screen/LockScreenSettings';
+import { Screen } from '@/components/ui/Screen';
+
+export default function LockScreenSettingsRoute(): ReactNode {
+  return (
+    <Screen title="Settings">
+      <LockScreenSettings />
+    </Screen>
+  );
+}
