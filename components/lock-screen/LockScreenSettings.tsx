@@ -14,7 +14,7 @@ import { LockScreenPreview } from './LockScreenPreview';
 
 const PLATFORM_HINT =
   Platform.OS === 'android'
-    ? 'It needs notifications to be on.'
+    ? 'Your points appear as a silent notification, so notifications must be on.'
     : 'To keep your points there all day, touch and hold the lock screen and add the Tidemark widget.';
 
 function getEmptyMessage(isEnabled: boolean, nextActiveEntry?: LockScreenEntry): string {
