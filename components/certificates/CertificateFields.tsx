@@ -1,13 +1,10 @@
 import type { ReactNode } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 
-import { OFFER_CODE_INPUT } from '@/components/offer-codes/offer-code-input';
 import { Field } from '@/components/ui/Field';
 import { PickerField } from '@/components/ui/PickerField';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TextField } from '@/components/ui/TextField';
-import { typography } from '@/constants/theme';
 import type { CertificateFields, CertificateInput } from '@/lib/domain/certificate-form';
 import { CERTIFICATE_STATUS_LABELS, type CertificateSummary } from '@/lib/domain/certificates';
 import { findOfferCode } from '@/lib/domain/offer-code';
@@ -25,8 +22,8 @@ const STATUS_OPTIONS = certificateSchema.shape.status.options.map((value) => ({
   label: CERTIFICATE_STATUS_LABELS[value],
 }));
 
-export function OfferFields({ form, draft }: CertificateFieldsProps): ReactNode {
-  const { control, setValue } = form;
+export function TierField({ form, draft }: CertificateFieldsProps): ReactNode {
+  const { control } = form;
   const tierId = useWatch({ control, name: 'tierId' });
   const codeTier = findTier(
     draft.tiers,
@@ -40,44 +37,20 @@ export function OfferFields({ form, draft }: CertificateFieldsProps): ReactNode 
     tierOptions.push({ value: tierId, label: `Tier ${tierId}` });
   }
 
-  function changeOfferCode(text: string): void {
-    setValue('offerCode', text, { shouldDirty: true, shouldValidate: true });
-    const codeTierId = findOfferCode(text)?.tierId;
-    if (codeTierId) setValue('tierId', codeTierId, { shouldDirty: true });
-  }
-
   return (
-    <>
-      <TextField
-        control={control}
-        name="value"
-        label="Value"
-        placeholder="$0"
-        hint="Leave it empty if you don’t know."
-        keyboardType="decimal-pad"
-        maxFontSizeMultiplier={1.3}
-        style={styles.value}
-      />
-      <TextField
-        {...OFFER_CODE_INPUT}
-        control={control}
-        name="offerCode"
-        onChangeText={changeOfferCode}
-      />
-      <PickerField
-        control={control}
-        name="tierId"
-        label="Tier"
-        icon="ribbon-outline"
-        placeholder="Not known"
-        options={tierOptions}
-        hint={
-          codeTier && codeTier.id !== tierId
-            ? `The offer code is for the ${formatTier(codeTier)}.`
-            : undefined
-        }
-      />
-    </>
+    <PickerField
+      control={control}
+      name="tierId"
+      label="Tier"
+      icon="ribbon-outline"
+      placeholder="Not known"
+      options={tierOptions}
+      hint={
+        codeTier && codeTier.id !== tierId
+          ? `The offer code is for the ${formatTier(codeTier)}.`
+          : undefined
+      }
+    />
   );
 }
 
@@ -115,7 +88,3 @@ export function StatusFields({ form, draft }: CertificateFieldsProps): ReactNode
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  value: { fontFamily: typography.title.fontFamily, fontSize: typography.title.fontSize },
-});

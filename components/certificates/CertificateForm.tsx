@@ -20,8 +20,9 @@ import { useRecords, useSaveChanges } from '@/lib/records/hooks';
 import { useServices } from '@/lib/services/services';
 import { useToday } from '@/lib/services/time';
 
-import { OfferFields, StatusFields } from './CertificateFields';
+import { StatusFields, TierField } from './CertificateFields';
 import { DeadlineFields } from './DeadlineFields';
+import { TicketFields } from './TicketFields';
 import { useCruiseCertificates } from './use-certificates';
 
 interface CertificateFormProps {
@@ -101,7 +102,8 @@ export function CertificateForm({
       onSubmit={submit}
     >
       {isNew && <ReplacementBanner draft={certificate} />}
-      <OfferFields form={form} draft={draft} />
+      <TicketFields form={form} draft={draft} />
+      <TierField form={form} draft={draft} />
       <DeadlineFields form={form} draft={draft} />
       <StatusFields form={form} draft={draft} />
       {!isNew && (

@@ -1,8 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
@@ -20,7 +19,7 @@ import { formatTier } from '@/lib/domain/tiers';
 import { BookingDetails } from './BookingDetails';
 import { getCertificateColor } from './certificate-colors';
 import { CopyAction } from './CopyAction';
-import { Countdown, Ticket, TicketAction, ticketStyles } from './Ticket';
+import { Ticket, TicketAction, TicketStatus, ticketStyles } from './Ticket';
 
 interface CertificateTicketProps {
   summary: CertificateSummary;
@@ -39,7 +38,6 @@ export function CertificateTicket({
 }: CertificateTicketProps): ReactNode {
   const { certificate, status, daysLeft, shipName, tier } = summary;
   const params = { certificateId: certificate.id };
-  const color = getCertificateColor(summary);
   const title = formatCertificateTitle(summary);
   const tierText = tier && certificate.value !== null ? formatTier(tier) : null;
   const shipText = isCompact ? shipName?.replace(' of the Seas', '') : null;
@@ -67,7 +65,7 @@ export function CertificateTicket({
   );
 
   return (
-    <Ticket color={color} stub={stub}>
+    <Ticket color={getCertificateColor(summary)} stub={stub}>
       <Touchable
         aria-label={['Edit certificate', title, tierText, detail, statusText]
           .filter(Boolean)
@@ -76,7 +74,7 @@ export function CertificateTicket({
         style={ticketStyles.head}
       >
         <View style={ticketStyles.headText}>
-          <Row isWrapping style={{ rowGap: 0 }}>
+          <Row isWrapping style={styles.titleLine}>
             <Text variant={isCompact ? 'heading' : 'title'}>{title}</Text>
             {tierText !== null && (
               <Text variant="label" color={colors.textSecondary}>
@@ -91,13 +89,13 @@ export function CertificateTicket({
             </Text>
           )}
         </View>
-        {status === 'open' ? (
-          <Countdown daysLeft={daysLeft} color={color} />
-        ) : (
-          <Badge label={statusText} color={color} />
-        )}
+        <TicketStatus summary={summary} />
       </Touchable>
       {certificate.booking && <BookingDetails booking={certificate.booking} />}
     </Ticket>
   );
 }
+
+const styles = StyleSheet.create({
+  titleLine: { rowGap: 0 },
+});

@@ -3,11 +3,7 @@ import type { ReactNode } from 'react';
 import { ReminderWarning } from '@/components/reminders/ReminderWarning';
 import { Button } from '@/components/ui/Button';
 import { DateField } from '@/components/ui/DateField';
-import {
-  formatDaysLeft,
-  getDefaultExpiry,
-  type CertificateSummary,
-} from '@/lib/domain/certificates';
+import { getDefaultExpiry, type CertificateSummary } from '@/lib/domain/certificates';
 import { formatShortDate, formatTime } from '@/lib/domain/dates';
 import { createCertificateReminders, type DatedReminder } from '@/lib/domain/reminder-schedule';
 import { usePreferences } from '@/lib/records/hooks';
@@ -18,12 +14,9 @@ import type { CertificateFieldsProps } from './CertificateFields';
 
 function getExpiryHint(draft: CertificateSummary, reminders: DatedReminder[]): string | undefined {
   if (draft.status === 'expired') return 'This date has passed, so it shows as expired.';
-  if (draft.status !== 'open') return undefined;
-
-  const countdown = `${formatDaysLeft(draft.daysLeft)}.`;
-  if (!reminders[0]) return countdown;
+  if (draft.status !== 'open' || !reminders[0]) return undefined;
   const dates = reminders.map(({ date }) => formatShortDate(date)).join(' and ');
-  return `${countdown} We’ll remind you on ${dates} at ${formatTime(reminders[0].fireAt)}.`;
+  return `Reminders: ${dates} at ${formatTime(reminders[0].fireAt)}.`;
 }
 
 export function DeadlineFields({ form, draft }: CertificateFieldsProps): ReactNode {

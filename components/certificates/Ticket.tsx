@@ -3,11 +3,15 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
+import { Badge } from '@/components/ui/Badge';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors, radii, sizes, spacing, withOpacity } from '@/constants/theme';
+import { CERTIFICATE_STATUS_LABELS, type CertificateSummary } from '@/lib/domain/certificates';
+
+import { getCertificateColor } from './certificate-colors';
 
 const NOTCH_RADIUS = 8;
 const OUTLINE_OPACITY = 0.35;
@@ -15,7 +19,7 @@ const OUTLINE_OPACITY = 0.35;
 interface TicketProps {
   color: string;
   children: ReactNode;
-  /** The controls below the perforation. */
+  /** The content below the perforation. */
   stub: ReactNode;
 }
 
@@ -81,6 +85,16 @@ export function Countdown({ daysLeft, color }: { daysLeft: number; color: string
         {daysLeft === 0 ? 'last day' : unit}
       </Text>
     </View>
+  );
+}
+
+/** The countdown of an open certificate, or the status of a closed one. */
+export function TicketStatus({ summary }: { summary: CertificateSummary }): ReactNode {
+  const color = getCertificateColor(summary);
+  return summary.status === 'open' ? (
+    <Countdown daysLeft={summary.daysLeft} color={color} />
+  ) : (
+    <Badge label={CERTIFICATE_STATUS_LABELS[summary.status]} color={color} />
   );
 }
 

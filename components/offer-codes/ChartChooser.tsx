@@ -22,8 +22,8 @@ import { groupChartsByMonth, setCruiseChart } from '@/lib/domain/offer-code-chan
 import { useChangeCruiseChart } from './use-change-cruise-chart';
 
 const SERIES_DESCRIPTIONS: Record<string, string> = {
-  A: 'Usually cruises up to 5 nights',
-  C: 'Usually cruises of 6 nights or more',
+  A: 'Usually up to 5 nights',
+  C: 'Usually 6+ nights',
 };
 
 interface ChartOptionProps {

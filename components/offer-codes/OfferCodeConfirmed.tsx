@@ -1,12 +1,16 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { Ticket, ticketStyles } from '@/components/certificates/Ticket';
 import { useCruiseCertificates } from '@/components/certificates/use-certificates';
+import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { IconTile } from '@/components/ui/Icon';
 import { Screen } from '@/components/ui/Screen';
 import { closeScreen } from '@/components/ui/ScreenHeader';
-import { colors } from '@/constants/theme';
+import { Text } from '@/components/ui/Text';
+import { colors, spacing } from '@/constants/theme';
 import { parseChartId } from '@/lib/domain/catalog';
 import type { CruiseSummary } from '@/lib/domain/cruise-summary';
 import { formatMonth } from '@/lib/domain/dates';
@@ -23,8 +27,21 @@ export function OfferCodeConfirmed({ summary }: { summary: CruiseSummary }): Rea
     ? { certificateId: replaced.certificate.id, offerCode: cruise.offerCode }
     : { cruiseId: cruise.id };
   const tierText = confirmedTier ? formatTier(confirmedTier) : `Tier ${cruise.confirmedTierId}`;
-  const origin = `${cruise.offerCode} is from the ${formatMonth(parseChartId(expectedChartId).month)} chart`;
 
+  const stub = (
+    <>
+      <View style={ticketStyles.stubItem}>
+        <Text variant="label" isTabular>
+          {cruise.offerCode}
+        </Text>
+      </View>
+      <View style={ticketStyles.stubItem}>
+        <Text variant="detail" color={colors.textSecondary}>
+          {formatMonth(parseChartId(expectedChartId).month)} chart
+        </Text>
+      </View>
+    </>
+  );
   const footer = (
     <>
       {!isOnCertificate && (
@@ -44,14 +61,33 @@ export function OfferCodeConfirmed({ summary }: { summary: CruiseSummary }): Rea
 
   return (
     <Screen title="Scan offer code" subtitle={shipName} isModal footer={footer}>
-      <EmptyState
-        icon="checkmark"
-        color={colors.success}
-        title={`${tierText} confirmed`}
-        message={
-          chart?.id === expectedChartId ? `${origin}.` : `${origin}, which isn’t on this phone.`
-        }
-      />
+      <View style={styles.center}>
+        <View>
+          <Ticket color={colors.success} stub={stub}>
+            <View aria-live="polite" style={styles.body}>
+              <IconTile name="checkmark" size={56} color={colors.success} />
+              <Text role="heading" variant="display" isCentered>
+                {tierText}
+              </Text>
+              <Text variant="subheading" color={colors.success}>
+                Confirmed
+              </Text>
+            </View>
+          </Ticket>
+        </View>
+        {chart?.id !== expectedChartId && (
+          <Banner
+            icon="cloud-offline"
+            title="This chart isn’t on your phone"
+            message="Your code is saved. A current chart downloads once you’re online and it’s published."
+          />
+        )}
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  center: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg },
+  body: { alignItems: 'center', gap: spacing.sm, padding: spacing.xxl },
+});

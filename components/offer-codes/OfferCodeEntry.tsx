@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useRef, useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
+import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { TextField } from '@/components/ui/TextField';
@@ -15,9 +16,12 @@ import { applyOfferCode, hasUnknownTier, isFromOtherMonth } from '@/lib/domain/o
 import { useServices } from '@/lib/services/services';
 
 import { OFFER_CODE_INPUT } from './offer-code-input';
-import { ScanNoticeBanner, type ScanNotice } from './ScanNoticeBanner';
 import { useChangeCruiseChart } from './use-change-cruise-chart';
 import { Viewfinder } from './Viewfinder';
+
+const UNRECOGNIZED_MESSAGE = 'Code not recognized – enter manually';
+
+type Notice = 'chart_set' | 'unrecognized_scan' | 'unrecognized_text';
 
 interface OfferCodeEntryProps {
   summary: CruiseSummary;
@@ -34,7 +38,7 @@ export function OfferCodeEntry({ summary, onConfirmed }: OfferCodeEntryProps): R
   const { control, clearErrors, getValues, setError, setValue } = useForm({
     defaultValues: { code: '' },
   });
-  const [notice, setNotice] = useState<ScanNotice | null>(null);
+  const [notice, setNotice] = useState<Notice | null>(null);
   // The camera reports a code many times a second while it is in view.
   const scannedTextsRef = useRef(new Set<string>());
   const isSavingRef = useRef(false);
@@ -56,7 +60,7 @@ export function OfferCodeEntry({ summary, onConfirmed }: OfferCodeEntryProps): R
     if (!(await changeChart(applyOfferCode(cruise, code)))) return;
 
     Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success).catch(errorReporter.report);
-    if (code.tierId === null) setNotice({ kind: 'chart_set', chartId: code.chartId });
+    if (code.tierId === null) setNotice('chart_set');
     else onConfirmed();
   }
 
@@ -73,7 +77,7 @@ export function OfferCodeEntry({ summary, onConfirmed }: OfferCodeEntryProps): R
     if (isSavingRef.current || scannedTextsRef.current.has(text)) return;
     scannedTextsRef.current.add(text);
     const code = findOfferCode(text);
-    if (!code) return setNotice({ kind: 'unrecognized', typedText: null });
+    if (!code) return setNotice('unrecognized_scan');
 
     // The field then holds a full code for a retry, or a chart id for the user to complete.
     if (code.tierId !== null || getValues('code') === '') setValue('code', code.text);
@@ -85,13 +89,19 @@ export function OfferCodeEntry({ summary, onConfirmed }: OfferCodeEntryProps): R
     if (text === '') return setError('code', { message: 'Type the code on your certificate.' });
     const code = findOfferCode(text);
     if (code) return submitCode(code);
-    setNotice({ kind: 'unrecognized', typedText: text });
+    setError('code', { message: UNRECOGNIZED_MESSAGE });
+    setNotice('unrecognized_text');
   }
 
   function changeText(text: string): void {
     setValue('code', text);
     clearErrors();
-    if (notice?.kind === 'unrecognized') setNotice(null);
+    if (notice === 'unrecognized_text') setNotice(null);
+  }
+
+  function openCertificateForm(): void {
+    const params = { cruiseId: cruise.id, offerCode: getValues('code').trim() };
+    router.replace({ pathname: '/certificate-form', params });
   }
 
   return (
@@ -101,16 +111,31 @@ export function OfferCodeEntry({ summary, onConfirmed }: OfferCodeEntryProps): R
       submitLabel="Confirm code"
       onSubmit={submitTypedText}
     >
-      <Viewfinder onScan={handleScan} />
-      {notice && <ScanNoticeBanner notice={notice} cruiseId={cruise.id} />}
+      <Viewfinder isCompact={notice !== null} onScan={handleScan} />
+      {notice === 'unrecognized_scan' && <Banner tone="warning" title={UNRECOGNIZED_MESSAGE} />}
+      {notice === 'chart_set' && (
+        <Banner
+          tone="success"
+          title={`Chart ${cruise.chartId} is set`}
+          message="To confirm your tier, enter the full code on your certificate."
+        />
+      )}
       <TextField
         {...OFFER_CODE_INPUT}
         control={control}
         name="code"
-        hint="Printed on your certificate. It confirms your exact tier."
+        icon="barcode-outline"
+        hint="It’s printed on your certificate."
         onChangeText={changeText}
         onSubmitEditing={submitTypedText}
       />
+      {notice === 'unrecognized_text' && (
+        <Banner
+          title="Another kind of offer?"
+          message="Its code confirms no tier."
+          action={{ label: 'Save it on a certificate', onPress: openCertificateForm }}
+        />
+      )}
       <Button
         label="No code? Choose the chart"
         variant="plain"

@@ -11,18 +11,26 @@ import { useServices } from '@/lib/services/services';
 
 import { useCameraAccess } from './use-camera-access';
 
-// Leaves the manual field in view below the camera on the smallest phone.
-const WINDOW_HEIGHT_FRACTION = 0.42;
+// These leave the manual field in view below the camera on the smallest phone.
+const HEIGHT_FRACTION = 0.42;
+const COMPACT_HEIGHT_FRACTION = 0.28;
 const CORNERS =
   'M2 22V10Q2 2 10 2H22M78 2H90Q98 2 98 10V22M98 78V90Q98 98 90 98H78M22 98H10Q2 98 2 90V78';
 
+interface ViewfinderProps {
+  /** Shortens the camera to make room for a notice below it. */
+  isCompact: boolean;
+  onScan(text: string): void;
+}
+
 /** The camera with its guide and torch, or the reason why there is none. */
-export function Viewfinder({ onScan }: { onScan(text: string): void }): ReactNode {
+export function Viewfinder({ isCompact, onScan }: ViewfinderProps): ReactNode {
   const { camera, errorReporter, systemLinks } = useServices();
   const { status, markFailed, retry } = useCameraAccess();
   const isFocused = useIsFocused();
   const [isTorchOn, setIsTorchOn] = useState(false);
-  const height = Math.round(useWindowDimensions().height * WINDOW_HEIGHT_FRACTION);
+  const heightFraction = isCompact ? COMPACT_HEIGHT_FRACTION : HEIGHT_FRACTION;
+  const height = Math.round(useWindowDimensions().height * heightFraction);
 
   if (status === 'denied') {
     return (
@@ -95,7 +103,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
     overflow: 'hidden',
   },
-  guide: { position: 'relative', marginBottom: spacing.xl },
+  guide: { position: 'relative', marginBottom: spacing.xxl },
   caption: {
     position: 'absolute',
     bottom: spacing.md,

@@ -1,7 +1,6 @@
 /** The props of every offer-code text field. */
 export const OFFER_CODE_INPUT = {
   label: 'Offer code',
-  icon: 'barcode-outline',
   placeholder: 'Like 2607C05',
   autoCapitalize: 'characters',
   autoComplete: 'off',

@@ -2,49 +2,60 @@ import { router, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, IconTile } from '@/components/ui/Icon';
 import { ListGroup } from '@/components/ui/ListGroup';
+import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
-import { colors, spacing } from '@/constants/theme';
+import { colors } from '@/constants/theme';
 import { countDays, formatTime, formatWeekdayDate, type CalendarDate } from '@/lib/domain/dates';
 import { formatCount } from '@/lib/domain/format';
-import type { Reminder } from '@/lib/domain/reminder';
+import type { DatedReminder } from '@/lib/domain/reminder-schedule';
 import { useNotificationPermission } from '@/lib/records/notification-permission';
 import { useNow, useToday } from '@/lib/services/time';
 
 import { REMINDER_APPEARANCES } from './reminder-kinds';
 
-function ReminderRow({ reminder }: { reminder: Reminder }): ReactNode {
+function ReminderRow({ reminder }: { reminder: DatedReminder }): ReactNode {
   const hasPassed = reminder.fireAt <= useNow();
   const isBlocked = useNotificationPermission().status !== 'granted';
-  const appearance = REMINDER_APPEARANCES[reminder.kind];
-  const color = hasPassed || isBlocked ? colors.textSecondary : appearance.color;
-  const blockedNote = isBlocked ? ' · Won’t arrive' : '';
+  const isMuted = hasPassed || isBlocked;
+  const { icon, color } = REMINDER_APPEARANCES[reminder.kind];
+  const time = (
+    <View style={styles.time}>
+      <Text
+        variant="label"
+        color={isMuted ? colors.textMuted : colors.text}
+        maxFontSizeMultiplier={1.3}
+        isTabular
+      >
+        {formatTime(reminder.fireAt)}
+      </Text>
+      {isMuted && (
+        <Text
+          variant="caption"
+          color={hasPassed ? colors.textMuted : colors.warning}
+          maxFontSizeMultiplier={1.3}
+        >
+          {hasPassed ? 'Passed' : 'Off'}
+        </Text>
+      )}
+    </View>
+  );
   return (
-    <Touchable onPress={() => router.navigate(reminder.route as Href)} style={styles.row}>
-      <IconTile name={appearance.icon} color={color} />
-      <View style={styles.text}>
-        <Text variant="label" color={color}>
-          {formatTime(reminder.fireAt)}
-          {hasPassed ? ' · Earlier today' : blockedNote}
-        </Text>
-        <Text variant="bodyStrong">{reminder.title}</Text>
-        <Text variant="detail" color={colors.textSecondary}>
-          {reminder.body}
-        </Text>
-      </View>
-      <View style={styles.chevron}>
-        <Icon name="chevron-forward" size={18} color={colors.textMuted} />
-      </View>
-    </Touchable>
+    <ListRow
+      icon={icon}
+      iconColor={isMuted ? colors.textSecondary : color}
+      title={reminder.title}
+      subtitle={reminder.subject}
+      trailing={time}
+      onPress={() => router.navigate(reminder.route as Href)}
+    />
   );
 }
 
 interface ReminderDayProps {
   date: CalendarDate;
-  reminders: readonly Reminder[];
+  reminders: readonly DatedReminder[];
 }
 
 export function ReminderDay({ date, reminders }: ReminderDayProps): ReactNode {
@@ -65,7 +76,5 @@ export function ReminderDay({ date, reminders }: ReminderDayProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.md, padding: spacing.lg, paddingRight: spacing.md },
-  text: { flex: 1, gap: spacing.xxs },
-  chevron: { alignSelf: 'center' },
+  time: { alignItems: 'flex-end' },
 });

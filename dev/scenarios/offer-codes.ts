@@ -35,6 +35,12 @@ export const scenarios: Scenario[] = [
     prepare: (page) => scanText(page, 'https://example.com/offers/2607C.pdf'),
   },
   { name: 'scan-confirmed', ...scan, prepare: (page) => scanText(page, '2607C05') },
+  {
+    name: 'scan-confirmed-offline',
+    ...scan,
+    network: 'offline',
+    prepare: (page) => scanText(page, '2607CVIP2'),
+  },
   { name: 'choose-chart', ...chooseChart },
   {
     name: 'choose-chart-offline',

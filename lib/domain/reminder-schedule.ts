@@ -1,6 +1,7 @@
 import { getShipName, type CatalogSummary } from './catalog';
 import {
   CRITICAL_DAYS_LEFT,
+  formatCertificateTitle,
   listMissingCertificates,
   listOpenCertificates,
   WARNING_DAYS_LEFT,
@@ -23,10 +24,12 @@ import { formatTier } from './tiers';
 export interface DatedReminder extends Reminder {
   /** The local date of `fireAt`. */
   date: CalendarDate;
+  /** What the reminder is about, for a list: `body` is worded for the day it fires. */
+  subject: string;
 }
 
 /** A notification shows on a locked phone, so its text never contains an offer code. */
-type ReminderContent = Pick<Reminder, 'targetId' | 'title' | 'body' | 'route'>;
+type ReminderContent = Pick<DatedReminder, 'targetId' | 'title' | 'subject' | 'body' | 'route'>;
 
 function createReminder(
   kind: ReminderKind,
@@ -64,6 +67,7 @@ export function createCertificateReminders(summary: CertificateSummary): DatedRe
   const origin = shipName === null ? '' : ` from ${shipName}`;
   return createDeadlineReminders(expiresOn, certificate.createdAt, {
     targetId: certificate.id,
+    subject: [formatCertificateTitle(summary), shipName].filter(Boolean).join(' · '),
     body: `Book your ${value}certificate${origin} by ${formatShortDate(expiresOn)}.`,
     route: cruise ? getCruiseRoute(cruise) : '/',
   });
@@ -73,6 +77,7 @@ function createMissingCertificateReminders(missing: MissingCertificate): DatedRe
   const { cruise, shipName, tier, expiresOn } = missing;
   return createDeadlineReminders(expiresOn, cruise.createdAt, {
     targetId: cruise.id,
+    subject: `${formatTier(tier)} · ${shipName}`,
     body: `You reached the ${formatTier(tier)} on ${shipName}. Add your certificate and book by ${formatShortDate(expiresOn)}.`,
     route: `/certificate-form?cruiseId=${encodeURIComponent(cruise.id)}`,
   });
@@ -83,16 +88,16 @@ function createRedeemReminders(cruise: Cruise, catalog: CatalogSummary): DatedRe
   if (lastFullDay < cruise.sailDate) return [];
 
   const shipName = getShipName(catalog.ships, cruise.shipId);
-  const target = { targetId: cruise.id, route: getCruiseRoute(cruise) };
+  const target = { targetId: cruise.id, subject: shipName, route: getCruiseRoute(cruise) };
   return [
     createReminder('redeem_afternoon', lastFullDay, {
       ...target,
-      title: 'Redeem your points today',
+      title: 'Redeem your points',
       body: `It’s the last full day on ${shipName}. The FreePlay bonus also needs a next-cruise deposit made on board.`,
     }),
     createReminder('redeem_evening', lastFullDay, {
       ...target,
-      title: 'Last night to redeem your points',
+      title: 'Last night to redeem',
       body: `Points left on your card are lost when you leave ${shipName} tomorrow.`,
     }),
   ];
@@ -104,8 +109,9 @@ function createChartReminders(catalog: CatalogSummary, today: CalendarDate): Dat
   return [
     createReminder('chart_drop', nextChartDate.date, {
       targetId: 'catalog',
-      title: 'New reward chart expected today',
-      body: 'See which sailings and cabins are on it.',
+      title: 'New reward chart due',
+      subject: 'Next month’s sailings',
+      body: 'It’s expected today. See which sailings and cabins are on it.',
       route: '/sailings',
     }),
   ];
