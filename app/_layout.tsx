@@ -4,6 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
 
 import { useReminderPresses } from '@/components/reminders/use-reminder-presses';
+import { PendingLinkRedirect } from '@/components/sailings/PendingLinkRedirect';
 import { ToastProvider } from '@/components/ui/Toast';
 import { colors } from '@/constants/theme';
 import { useEntitlementWatcher } from '@/lib/records/entitlement';
@@ -30,6 +31,7 @@ export default function RootLayout(): ReactNode {
   return (
     <ThemeProvider value={NAVIGATION_THEME}>
       <StatusBar style="light" />
+      <PendingLinkRedirect />
       <ToastProvider>
         <Stack screenOptions={{ headerShown: false, animation: 'slide_from_right' }}>
           <Stack.Protected guard={!hasOnboarded}>
@@ -44,7 +46,12 @@ export default function RootLayout(): ReactNode {
             <Stack.Screen name="certificate-form" options={MODAL} />
             <Stack.Screen name="scan" options={MODAL} />
             <Stack.Screen name="choose-chart" options={MODAL} />
+            <Stack.Screen name="sailings/[sailingId]" />
+            <Stack.Screen name="saved" />
+            <Stack.Screen name="sailing-filter" options={MODAL} />
+            <Stack.Screen name="whose-points" options={MODAL} />
           </Stack.Protected>
+          <Stack.Screen name="shared-link" options={{ animation: 'none' }} />
         </Stack>
       </ToastProvider>
     </ThemeProvider>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
+import { BrowserStoreProvider } from '@/components/sailings/browser-store';
 import { screenStyles } from '@/components/ui/Screen';
 import { CatalogProvider } from '@/lib/catalog/CatalogProvider';
 import { ReconcileProvider } from '@/lib/records/ReconcileProvider';
@@ -27,7 +28,9 @@ export function AppProviders({ services, children }: AppProvidersProps): ReactNo
               <StorageProvider>
                 <CatalogProvider>
                   <ReconcileProvider>
-                    <SyncProvider>{children}</SyncProvider>
+                    <SyncProvider>
+                      <BrowserStoreProvider>{children}</BrowserStoreProvider>
+                    </SyncProvider>
                   </ReconcileProvider>
                 </CatalogProvider>
               </StorageProvider>

@@ -1,5 +1,4 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { renderRouter } from 'expo-router/testing-library';
 
 import { AppProviders } from '@/components/root/AppProviders';
 import { seedFiles, type DeviceSetup } from '@/dev/stand-ins';
@@ -7,9 +6,7 @@ import { openStorage } from '@/lib/records/storage';
 import { createFakeServices, type FakeServices } from '@/test/fakes/services';
 
 import { toTimestamp } from './builders';
-
-// expo-router/testing-library installs Reanimated's mock, which lacks hooks that the app uses.
-jest.unmock('react-native-reanimated');
+import { renderRouter } from './render-router';
 
 export interface RenderAppOptions extends DeviceSetup {
   path?: string;

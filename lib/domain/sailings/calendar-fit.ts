@@ -5,12 +5,6 @@ import type { Cruise } from '../records';
 
 export type CalendarFit = 'own_cruise' | 'overlap' | 'back_to_back';
 
-export const CALENDAR_FIT_LABELS: Record<CalendarFit, string> = {
-  own_cruise: 'Your cruise',
-  overlap: 'Overlaps your cruise',
-  back_to_back: 'Back-to-back',
-};
-
 /**
  * Relates a departure to the user's cruises. Leaving on the day that another cruise ends is no
  * overlap, and on the same ship it is back-to-back. An overlap outranks a back-to-back.

@@ -2,7 +2,14 @@ import type { Offer, Sailing, Tier } from '../catalog';
 import type { CalendarDate } from '../dates';
 import { getTierIndex } from '../tiers';
 
-import { findOfferAbove, getUpgradeLine, type TierOffer, type UpgradeLine } from './upgrade';
+import {
+  findOfferAbove,
+  formatLowestOffer,
+  formatUpgradeLine,
+  getUpgradeLine,
+  type TierOffer,
+  type UpgradeLine,
+} from './upgrade';
 import { findPassedTierOffer } from './upgrade-notes';
 
 /** The points against which a chart is read. */
@@ -80,4 +87,13 @@ export function createListings(
     if (reward) listings.push({ ...reward, sailing });
   }
   return listings;
+}
+
+/** The line under a row's cabin, or null when the cabin is all there is to say. */
+export function formatRewardLine(reward: Reward): string | null {
+  const { access, upgradeLine } = reward;
+  if (access === 'no_tier') return formatLowestOffer(reward);
+  if (access === 'unlocked') return upgradeLine && formatUpgradeLine(upgradeLine);
+  const isExplained = upgradeLine?.kind === 'upgrade' || upgradeLine?.kind === 'not_offered';
+  return isExplained ? formatUpgradeLine(upgradeLine) : formatLowestOffer(reward);
 }

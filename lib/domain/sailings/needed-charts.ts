@@ -1,4 +1,5 @@
 import type { CatalogSummary } from '../catalog';
+import { listOpenCertificates } from '../certificates';
 import { resolveCruiseChart } from '../cruise-chart';
 import { groupCruises } from '../cruises';
 import type { CalendarDate } from '../dates';
@@ -6,12 +7,14 @@ import type { Records } from '../records';
 
 /** Returns the charts whose sailings an active cruise or an open certificate needs. */
 export function listNeededChartIds(
-  records: Records,
+  records: Pick<Records, 'cruises' | 'certificates'>,
   catalog: CatalogSummary,
   today: CalendarDate,
 ): Set<string> {
-  const resolutions = groupCruises(records.cruises, today).active.map((cruise) =>
-    resolveCruiseChart(cruise, catalog, today),
-  );
+  const activeCruises = groupCruises(records.cruises, today).active;
+  const resolutions = [
+    ...activeCruises.map((cruise) => resolveCruiseChart(cruise, catalog, today)),
+    ...listOpenCertificates(records, catalog, today),
+  ];
   return new Set(resolutions.map(({ expectedChartId }) => expectedChartId));
 }

@@ -5,7 +5,6 @@ export function getSailingId(chartId: string, shipId: string, sailDate: Calendar
   return `${chartId}:${shipId}:${sailDate}`;
 }
 
-export function parseSailingId(sailingId: string): { chartId: string; departureId: string } {
-  const [chartId = '', ...departureParts] = sailingId.split(':');
-  return { chartId, departureId: departureParts.join(':') };
+export function getSailingChartId(sailingId: string): string {
+  return sailingId.split(':')[0] ?? '';
 }

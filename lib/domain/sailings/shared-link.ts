@@ -1,10 +1,12 @@
 import { CABIN_TYPES } from '../cabins';
 import type { Departure, Ship } from '../catalog';
-import { isCalendarDate } from '../dates';
+import { getMonth, isCalendarDate } from '../dates';
 
+import { applyFilters, type FilterItem } from './filter-index';
 import {
   EMPTY_FILTERS,
   LIST_FILTER_KEYS,
+  listActiveFilterKeys,
   MAX_QUERY_LENGTH,
   type FilterSet,
   type ListFilterKey,
@@ -12,6 +14,9 @@ import {
 
 export const MAX_LINK_LENGTH = 4_000;
 
+const MAX_CODE_POINT = 0x10ffff;
+const MAX_NAMED_VALUES = 3;
+const MAX_NAMED_VALUE_LENGTH = 40;
 const LINK_PREFIX = 'tidemark://shared-sailings';
 const LINK_PATTERN = /tidemark:\/{2,3}shared-sailings\/?(?:\?([^\s#]*))?/i;
 const TRAILING_PUNCTUATION = /[.,;!?)>"'”’]+$/;
@@ -109,4 +114,44 @@ export function dropUnknownValues(
     ),
   };
   return { filters, ignoredValues };
+}
+
+/**
+ * Encodes `text` with route-safe characters alone. The router decodes percent escapes more than
+ * once, which would corrupt an `&`, `+` or `#` inside a value.
+ */
+export function encodeRouteParam(text: string): string {
+  return Array.from(text, (character) => character.codePointAt(0)?.toString(36)).join('-');
+}
+
+/** Reverses `encodeRouteParam`, and skips whatever it could not have written. */
+export function decodeRouteParam(param: string): string {
+  return param
+    .split('-')
+    .map((digits) => parseInt(digits, 36))
+    .filter((codePoint) => codePoint >= 0 && codePoint <= MAX_CODE_POINT)
+    .map((codePoint) => String.fromCodePoint(codePoint))
+    .join('');
+}
+
+/** The filters to share from one sailing: `filters` if they select it, else its ship and month. */
+export function getSailingShareFilters(
+  item: FilterItem,
+  filters: FilterSet,
+  ships: readonly Ship[],
+): FilterSet {
+  const isSelected =
+    listActiveFilterKeys(filters).length > 0 && applyFilters([item], filters, ships).length > 0;
+  if (isSelected) return filters;
+  const { shipId, sailDate } = item.sailing;
+  return { ...EMPTY_FILTERS, ship: [shipId], month: [getMonth(sailDate)] };
+}
+
+/** `Not found on this chart: “Moon”, “tent” and 2 more.` */
+export function describeIgnoredValues(values: readonly string[]): string {
+  const named = values
+    .slice(0, MAX_NAMED_VALUES)
+    .map((value) => `“${value.slice(0, MAX_NAMED_VALUE_LENGTH)}”`);
+  const otherCount = values.length - named.length;
+  return `Not found on this chart: ${named.join(', ')}${otherCount > 0 ? ` and ${otherCount} more` : ''}.`;
 }

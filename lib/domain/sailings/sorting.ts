@@ -1,9 +1,9 @@
 import { getCabinRank } from '../cabins';
 import { getMonth, type CalendarMonth } from '../dates';
 
-import type { Listing } from './listings';
+import type { Listing, Standing } from './listings';
 
-export const SORT_KEYS = ['date', 'cabin', 'longest', 'shortest', 'port', 'upgrade'] as const;
+const SORT_KEYS = ['date', 'cabin', 'longest', 'shortest', 'port', 'upgrade'] as const;
 
 export type SortKey = (typeof SORT_KEYS)[number];
 
@@ -57,4 +57,9 @@ export function sortListings(listings: readonly Listing[], sortKey: SortKey): re
 export function insertMonthHeaders(listings: readonly Listing[]): (MonthHeader | Listing)[] {
   const groups = groupListings(listings, ({ sailing }) => getMonth(sailing.sailDate));
   return [...groups].flatMap(([month, group]) => [{ month, count: group.length }, ...group]);
+}
+
+/** Sorting by upgrade needs an upgrade line, which is gone once no more points can be earned. */
+export function listSortKeys({ canEarn }: Pick<Standing, 'canEarn'>): SortKey[] {
+  return SORT_KEYS.filter((sortKey) => canEarn || sortKey !== 'upgrade');
 }

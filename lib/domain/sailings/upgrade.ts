@@ -1,6 +1,6 @@
 import { CABIN_LABELS, getCabinRank, type CabinType } from '../cabins';
 import type { Offer, Sailing, Tier } from '../catalog';
-import { formatNumber } from '../format';
+import { formatNumber, formatUsd } from '../format';
 import { getTierIndex } from '../tiers';
 
 /** A tier, with what it gives on one sailing. */
@@ -94,4 +94,13 @@ export function formatUpgradeLine(line: UpgradeLine): string {
 /** `Interior from 800 pts` */
 export function formatLowestOffer({ tier, offer }: TierOffer): string {
   return `${CABIN_LABELS[offer.cabinType]} from ${formatNumber(tier.minPoints)} pts`;
+}
+
+/** `$250 FreePlay + $50 onboard credit`, or null when the offer has neither. */
+export function formatBonuses({ tier, offer }: TierOffer): string | null {
+  const bonuses = [
+    tier.freePlayUsd && `${formatUsd(tier.freePlayUsd)} FreePlay`,
+    offer.onboardCreditUsd && `${formatUsd(offer.onboardCreditUsd)} onboard credit`,
+  ];
+  return bonuses.filter(Boolean).join(' + ') || null;
 }

@@ -1,0 +1,76 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { Chip } from '@/components/ui/Chip';
+import { SearchField } from '@/components/ui/SearchField';
+import { sizes, spacing } from '@/constants/theme';
+import {
+  FILTER_LABELS,
+  isFilterActive,
+  MAX_QUERY_LENGTH,
+  OPTION_FILTER_KEYS,
+} from '@/lib/domain/sailings/filter-set';
+import type { PointsParams } from '@/lib/domain/sailings/points-source';
+import { parseSharedLink } from '@/lib/domain/sailings/shared-link';
+
+import { ActiveFilters } from './ActiveFilters';
+import { useFilters, useSetBrowserState } from './browser-store';
+import { getFilterHref } from './hrefs';
+import { usePasteLink, useReceiveLink } from './use-shared-links';
+
+/** The search field, the filters that can be added, and the filters that are set. */
+export function FilterBar({ params }: { params: PointsParams }): ReactNode {
+  const filters = useFilters();
+  const setBrowserState = useSetBrowserState();
+  const receiveLink = useReceiveLink();
+  const pasteLink = usePasteLink();
+
+  function handleSearch(text: string): void {
+    if (parseSharedLink(text).status !== 'not_a_link') return receiveLink(text);
+    setBrowserState({ filters: { ...filters, query: text.slice(0, MAX_QUERY_LENGTH) } });
+  }
+
+  return (
+    <View style={styles.bar}>
+      <View style={styles.search}>
+        <SearchField
+          label="Search sailings"
+          placeholder="Ship, port, region or itinerary"
+          value={filters.query}
+          onChangeText={handleSearch}
+        />
+      </View>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.chips}
+      >
+        {OPTION_FILTER_KEYS.filter((key) => !isFilterActive(filters, key)).map((key) => (
+          <Chip
+            key={key}
+            label={FILTER_LABELS[key]}
+            trailingIcon="chevron-down"
+            onPress={() => router.push(getFilterHref(key, params))}
+          />
+        ))}
+        {!filters.coversTwoGuests && (
+          <Chip
+            label={FILTER_LABELS.coversTwoGuests}
+            icon="people"
+            onPress={() => setBrowserState({ filters: { ...filters, coversTwoGuests: true } })}
+          />
+        )}
+        <Chip label="Paste a shared link" icon="link" onPress={pasteLink} />
+      </ScrollView>
+      <ActiveFilters params={params} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { paddingBottom: spacing.xs },
+  search: { paddingHorizontal: sizes.gutter, paddingBottom: spacing.xs },
+  chips: { gap: spacing.sm, paddingHorizontal: sizes.gutter },
+});

@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { colors, sizes, spacing } from '@/constants/theme';
+import { formatCount, formatNumber } from '@/lib/domain/format';
+import type { FilterOption } from '@/lib/domain/sailings/filter-options';
+
+interface OptionRowProps {
+  option: FilterOption;
+  /** Tells apart options with the same label for a screen reader. */
+  groupLabel?: string;
+  onPress(): void;
+}
+
+export function OptionRow({ option, groupLabel, onPress }: OptionRowProps): ReactNode {
+  const { label, count, isSelected } = option;
+  const isDimmed = count === 0 && !isSelected;
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={isSelected}
+      aria-label={[label, groupLabel, formatCount(count, 'sailing')].filter(Boolean).join(', ')}
+      onPress={onPress}
+      style={styles.row}
+    >
+      <Icon
+        name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+        size={24}
+        color={isSelected ? colors.accent : colors.textMuted}
+      />
+      <View style={styles.label}>
+        <Text color={isDimmed ? colors.textMuted : colors.text}>{label}</Text>
+      </View>
+      <Text variant="detail" color={isDimmed ? colors.textMuted : colors.textSecondary} isTabular>
+        {formatNumber(count)}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: sizes.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+  label: { flex: 1 },
+});

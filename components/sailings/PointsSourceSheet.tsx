@@ -1,0 +1,101 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, IconTile } from '@/components/ui/Icon';
+import { ListGroup } from '@/components/ui/ListGroup';
+import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { colors, spacing } from '@/constants/theme';
+import {
+  getSourceKey,
+  listPointsSources,
+  type PointsSource,
+} from '@/lib/domain/sailings/points-source';
+import { formatTier } from '@/lib/domain/tiers';
+
+import { getSailingsHref } from './hrefs';
+import { useSourceContext } from './use-points-source';
+
+const GROUPS = {
+  cruise: { title: 'Cruises', icon: 'boat' },
+  certificate: { title: 'Certificates', icon: 'ticket' },
+  chart: { title: 'No cruise', icon: 'compass' },
+} as const;
+
+function SourceRow({
+  source,
+  isSelected,
+}: {
+  source: PointsSource;
+  isSelected: boolean;
+}): ReactNode {
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      onPress={() => router.dismissTo(getSailingsHref(source.params))}
+      style={styles.row}
+    >
+      <IconTile
+        name={GROUPS[source.kind].icon}
+        color={isSelected ? colors.accent : colors.textSecondary}
+      />
+      <View style={styles.text}>
+        <Text variant="bodyStrong">{source.title}</Text>
+        <Text variant="detail" color={colors.textSecondary}>
+          {source.detail}
+        </Text>
+        {source.tier && (
+          <Text variant="label" color={colors.success}>
+            {formatTier(source.tier)}
+          </Text>
+        )}
+      </View>
+      {isSelected && <Icon name="checkmark-circle" size={24} color={colors.accent} />}
+    </Touchable>
+  );
+}
+
+export function PointsSourceSheet({ selectedSource }: { selectedSource: PointsSource }): ReactNode {
+  const sources = listPointsSources(useSourceContext());
+  const selectedKey = getSourceKey(selectedSource);
+
+  return (
+    <Screen isModal title="Whose points">
+      <Text color={colors.textSecondary} style={styles.introduction}>
+        Cabins and upgrades follow the points of one cruise or certificate. With no cruise, each
+        sailing shows the lowest tier that offers it.
+      </Text>
+      {Object.entries(GROUPS).map(([kind, { title }]) => {
+        const groupSources = sources.filter((source) => source.kind === kind);
+        return (
+          groupSources.length > 0 && (
+            <Section key={kind} title={title}>
+              <ListGroup>
+                {groupSources.map((source) => {
+                  const key = getSourceKey(source);
+                  return <SourceRow key={key} source={source} isSelected={key === selectedKey} />;
+                })}
+              </ListGroup>
+            </Section>
+          )
+        );
+      })}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  introduction: { paddingHorizontal: spacing.xs },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  text: { flex: 1, gap: 1 },
+});

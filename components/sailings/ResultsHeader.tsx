@@ -1,0 +1,74 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Chip } from '@/components/ui/Chip';
+import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { colors, sizes, spacing } from '@/constants/theme';
+import { formatCount } from '@/lib/domain/format';
+import { SORT_LABELS, type SortKey } from '@/lib/domain/sailings/sorting';
+
+import { useSetBrowserState } from './browser-store';
+
+interface ResultsHeaderProps {
+  count: number;
+  sortKey: SortKey;
+  sortKeys: readonly SortKey[];
+}
+
+export function ResultsHeader({ count, sortKey, sortKeys }: ResultsHeaderProps): ReactNode {
+  const setBrowserState = useSetBrowserState();
+  const [isSortOpen, setIsSortOpen] = useState(false);
+
+  function handleSort(key: SortKey): void {
+    setBrowserState({ sortKey: key });
+    setIsSortOpen(false);
+  }
+
+  return (
+    <View>
+      <Row isSpread isWrapping gap={0} style={styles.line}>
+        <Text role="heading" aria-live="polite" variant="heading">
+          {formatCount(count, 'sailing')}
+        </Text>
+        <Touchable
+          aria-label={`Sort: ${SORT_LABELS[sortKey]}`}
+          aria-expanded={isSortOpen}
+          onPress={() => setIsSortOpen(!isSortOpen)}
+          style={styles.sort}
+        >
+          <Icon name="swap-vertical" size={17} color={colors.accent} />
+          <Text variant="label" color={colors.accent}>
+            {SORT_LABELS[sortKey]}
+          </Text>
+        </Touchable>
+      </Row>
+      {isSortOpen && (
+        <Row role="radiogroup" aria-label="Sort by" isWrapping style={styles.options}>
+          {sortKeys.map((key) => (
+            <Chip
+              key={key}
+              role="radio"
+              label={SORT_LABELS[key]}
+              isSelected={key === sortKey}
+              onPress={() => handleSort(key)}
+            />
+          ))}
+        </Row>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { paddingHorizontal: spacing.xs },
+  sort: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
+  options: { rowGap: 0, paddingBottom: spacing.sm },
+});

@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Badge } from '@/components/ui/Badge';
+import { Card } from '@/components/ui/Card';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Row';
+import { ShipBackdrop } from '@/components/ui/ShipBackdrop';
+import { Text } from '@/components/ui/Text';
+import { colors, spacing } from '@/constants/theme';
+import { useCatalog } from '@/lib/catalog/hooks';
+import { getShipName, type Departure } from '@/lib/domain/catalog';
+import { formatWeekdayDate } from '@/lib/domain/dates';
+import { formatCount } from '@/lib/domain/format';
+import { hasDeparted } from '@/lib/domain/sailings/listings';
+import { useToday } from '@/lib/services/time';
+
+import { CalendarFitBadge } from './CalendarFitBadge';
+
+function Fact({ icon, text }: { icon: IconName; text: string }): ReactNode {
+  return (
+    <Row>
+      <Icon name={icon} size={16} color={colors.textOnGradient} />
+      <Text variant="label">{text}</Text>
+    </Row>
+  );
+}
+
+export function SailingHero({ sailing }: { sailing: Departure }): ReactNode {
+  const { ships } = useCatalog();
+  const today = useToday();
+  const { sailDate, nights } = sailing;
+  return (
+    <Card style={styles.hero}>
+      <ShipBackdrop shipClass={sailing.shipClass} />
+      <View style={styles.lines}>
+        <Text variant="overline" color={colors.textOnGradient}>
+          {sailing.shipClass} class · {sailing.region}
+        </Text>
+        <Text role="heading" variant="heading">
+          {getShipName(ships, sailing.shipId)}
+        </Text>
+        <Text color={colors.textOnGradient}>{sailing.itinerary}</Text>
+      </View>
+      <View style={styles.lines}>
+        <Fact
+          icon="calendar"
+          text={`${formatWeekdayDate(sailDate)} · ${formatCount(nights, 'night')}`}
+        />
+        <Fact icon="location" text={sailing.homePort} />
+      </View>
+      <Row isWrapping>
+        {hasDeparted(sailing, today) && <Badge label="Departed" color={colors.textOnGradient} />}
+        <CalendarFitBadge departure={sailing} />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { paddingBottom: spacing.xl },
+  lines: { gap: spacing.xs },
+});

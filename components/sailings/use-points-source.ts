@@ -1,0 +1,28 @@
+import { useCatalog } from '@/lib/catalog/hooks';
+import {
+  resolvePointsSource,
+  type PointsParams,
+  type PointsSource,
+  type SourceContext,
+} from '@/lib/domain/sailings/points-source';
+import { useRecords } from '@/lib/records/hooks';
+import { useToday } from '@/lib/services/time';
+
+export function useSourceContext(): SourceContext {
+  const cruises = useRecords((records) => records.cruises);
+  const pointEntries = useRecords((records) => records.pointEntries);
+  const certificates = useRecords((records) => records.certificates);
+  const catalog = useCatalog();
+  const today = useToday();
+  return { records: { cruises, pointEntries, certificates }, catalog, today };
+}
+
+export function usePointsSource({
+  cruiseId,
+  certificateId,
+  chartId,
+  tierId,
+}: PointsParams): PointsSource {
+  const context = useSourceContext();
+  return resolvePointsSource({ cruiseId, certificateId, chartId, tierId }, context);
+}

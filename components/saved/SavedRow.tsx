@@ -1,0 +1,127 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { getSailingHref } from '@/components/sailings/hrefs';
+import { SailingRow } from '@/components/sailings/SailingRow';
+import { Badge } from '@/components/ui/Badge';
+import { IconButton } from '@/components/ui/IconButton';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { colors } from '@/constants/theme';
+import { useCatalog, type ChartSailings } from '@/lib/catalog/hooks';
+import { deleteRecord } from '@/lib/domain/changes';
+import type { SavedSailing } from '@/lib/domain/records';
+import { getReward, hasDeparted } from '@/lib/domain/sailings/listings';
+import { formatChartName, type PointsSource } from '@/lib/domain/sailings/points-source';
+import { describeDeparture, findDeparture } from '@/lib/domain/sailings/saved';
+import { useSaveChanges } from '@/lib/records/hooks';
+import { useServices } from '@/lib/services/services';
+import { useToday } from '@/lib/services/time';
+
+interface SavedRowProps {
+  save: SavedSailing;
+  source: PointsSource;
+  chartSailings: ChartSailings;
+  /** Shows move buttons in place of the remove button. */
+  isReordering: boolean;
+  /** Absent for the first row. */
+  onMoveUp?(): void;
+  /** Absent for the last row. */
+  onMoveDown?(): void;
+}
+
+function describeMissingReward(source: PointsSource, { status }: ChartSailings): string {
+  if (status === 'loading') return 'Looking up the cabin…';
+  if (status === 'unavailable' || !source.chart) return 'No chart on this phone shows its cabin';
+  return `Not on the ${formatChartName(source.chart.id)}`;
+}
+
+export function SavedRow({
+  save,
+  source,
+  chartSailings,
+  isReordering,
+  onMoveUp,
+  onMoveDown,
+}: SavedRowProps): ReactNode {
+  const { ships } = useCatalog();
+  const { dialogs } = useServices();
+  const saveChanges = useSaveChanges();
+  const today = useToday();
+  const { departure } = save;
+  const name = describeDeparture(departure, ships);
+  const isDeparted = hasDeparted(departure, today);
+  const sailing =
+    chartSailings.status === 'ready' && !isDeparted
+      ? findDeparture(chartSailings.sailings, departure)
+      : null;
+  const moves = [
+    { name: 'moveUp', label: 'Move up', icon: 'arrow-up', onPress: onMoveUp },
+    { name: 'moveDown', label: 'Move down', icon: 'arrow-down', onPress: onMoveDown },
+  ] as const;
+
+  async function handleRemove(): Promise<void> {
+    const isConfirmed =
+      isDeparted ||
+      (await dialogs.confirm({
+        title: 'Remove this sailing?',
+        message: name,
+        confirmLabel: 'Remove',
+        isDestructive: true,
+      }));
+    if (isConfirmed) await saveChanges(deleteRecord('savedSailings', save.id));
+  }
+
+  const moveButtons = moves.map(
+    ({ label, icon, onPress }) =>
+      onPress && (
+        <IconButton
+          key={label}
+          icon={icon}
+          label={`${label} ${name}`}
+          color={colors.accent}
+          onPress={onPress}
+        />
+      ),
+  );
+  const removeButton = (
+    <IconButton
+      icon={isDeparted ? 'trash-outline' : 'heart'}
+      label={`Remove ${name}`}
+      color={isDeparted ? colors.danger : colors.accent}
+      onPress={handleRemove}
+    />
+  );
+
+  return (
+    <SailingRow
+      sailing={sailing ?? departure}
+      reward={sailing && getReward(sailing.offers, source)}
+      isPreview={sailing !== null && source.isPreview}
+      accessory={isReordering ? moveButtons : removeButton}
+      onPress={sailing ? () => router.push(getSailingHref(sailing.id, source.params)) : undefined}
+      accessibilityActions={moves
+        .filter(({ onPress }) => onPress)
+        .map((move) => ({ name: move.name, label: move.label }))}
+      onAccessibilityAction={({ nativeEvent }) =>
+        moves.find((move) => move.name === nativeEvent.actionName)?.onPress?.()
+      }
+    >
+      {isDeparted && (
+        <Row style={styles.status}>
+          <Badge icon="time-outline" label="Departed" />
+        </Row>
+      )}
+      {!isDeparted && !sailing && (
+        <Text variant="detail" color={colors.textMuted} style={styles.status}>
+          {describeMissingReward(source, chartSailings)}
+        </Text>
+      )}
+    </SailingRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { marginTop: -6 },
+});
