@@ -22,7 +22,7 @@ const releaseEnvironmentSchema = z.object({
 const { shape } = releaseEnvironmentSchema;
 
 const developmentEnvironmentSchema = releaseEnvironmentSchema.extend({
-  API_URL: z.string().url().default('http://localhost:5000'),
+  API_URL: z.string().url().default('http://localhost:5050'),
   PLUS_PRODUCT_ID: shape.PLUS_PRODUCT_ID.default('plus_yearly'),
   TERMS_URL: shape.TERMS_URL.default('https://example.com/terms'),
   PRIVACY_URL: shape.PRIVACY_URL.default('https://example.com/privacy'),

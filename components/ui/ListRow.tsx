@@ -66,7 +66,7 @@ export function SwitchRow({ value, onChange, ...content }: SwitchRowProps): Reac
       {...content}
       trailing={
         <Switch
-          aria-label={content.title}
+          accessibilityLabel={content.title}
           value={value}
           onValueChange={onChange}
           trackColor={{ false: colors.borderStrong, true: colors.accent }}

@@ -4,10 +4,9 @@ import { createServer, type AddressInfo } from 'node:net';
 
 import { expect } from '@playwright/test';
 
-const PYTHON = 'server/.venv/bin/python';
-const FLASK = ['-m', 'flask', '--app', 'tidemark'];
-const TEST_DATABASE_URL =
-  process.env.TEST_DATABASE_URL ?? 'postgresql://postgres@127.0.0.1:5432/tidemark_test';
+import { FLASK_ARGUMENTS, PYTHON } from '@/scripts/server-process';
+
+const TEST_DATABASE_URL = process.env.TEST_DATABASE_URL || 'postgresql://localhost/tidemark_test';
 
 interface CatalogServerOptions {
   /** Appended to the test database's name, so that each server has its own. */
@@ -33,11 +32,13 @@ export async function startCatalogServer(options: CatalogServerOptions) {
   const prepareCommand = ['dev/sample_flyers/prepare_database.py', '--reset'];
   execFileSync(PYTHON, [...prepareCommand, ...options.prepareArguments], { env });
   if (options.importArguments) {
-    execFileSync(PYTHON, [...FLASK, 'catalog', 'import', ...options.importArguments], { env });
+    execFileSync(PYTHON, [...FLASK_ARGUMENTS, 'catalog', 'import', ...options.importArguments], {
+      env,
+    });
   }
 
   const port = await findFreePort();
-  const flask = spawn(PYTHON, [...FLASK, 'run', '--port', String(port)], {
+  const flask = spawn(PYTHON, [...FLASK_ARGUMENTS, 'run', '--port', String(port)], {
     env,
     stdio: 'ignore',
   });

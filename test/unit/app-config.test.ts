@@ -13,7 +13,7 @@ afterEach(() => jest.restoreAllMocks());
 test('a development build needs no environment variable', () => {
   expect(loadConfig({})).toMatchObject({
     ios: { bundleIdentifier: 'com.example.tidemark' },
-    extra: { settings: { apiUrl: 'http://localhost:5000', sentryDsn: undefined } },
+    extra: { settings: { apiUrl: 'http://localhost:5050', sentryDsn: undefined } },
   });
 });
 
