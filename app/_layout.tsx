@@ -43,6 +43,7 @@ export default function RootLayout(): ReactNode {
             <Stack.Screen name="checklist-item" options={MODAL} />
             <Stack.Screen name="cruise-form" options={MODAL} />
             <Stack.Screen name="log-points" options={MODAL} />
+            <Stack.Screen name="book" options={MODAL} />
             <Stack.Screen name="certificate-form" options={MODAL} />
             <Stack.Screen name="scan" options={MODAL} />
             <Stack.Screen name="choose-chart" options={MODAL} />

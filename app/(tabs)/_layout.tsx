@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useHasNearDeadline } from '@/components/certificates/use-has-near-deadline';
 import { Icon } from '@/components/ui/Icon';
 import { colors, fonts, sizes, spacing, withOpacity } from '@/constants/theme';
 
@@ -14,8 +15,11 @@ const TABS = [
   { name: 'settings', title: 'Settings', icon: 'settings' },
 ] as const;
 
+const DEADLINE_DOT = { tabBarBadge: '', tabBarAccessibilityLabel: 'Cruises, a deadline is near' };
+
 export default function TabsLayout(): ReactNode {
   const insets = useSafeAreaInsets();
+  const hasNearDeadline = useHasNearDeadline();
   return (
     <Tabs
       screenOptions={{
@@ -36,6 +40,7 @@ export default function TabsLayout(): ReactNode {
           name={name}
           options={{
             title,
+            ...(name === 'index' && hasNearDeadline && DEADLINE_DOT),
             tabBarIcon: ({ focused }) => (
               <Icon
                 name={focused ? icon : `${icon}-outline`}

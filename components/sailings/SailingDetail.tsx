@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { BookingActions } from '@/components/decisions/BookingActions';
 import { useSaveToggle } from '@/components/saved/use-save-toggle';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -82,6 +83,7 @@ export function SailingDetail({ sailing, chart, source }: SailingDetailProps): R
       {reward && (
         <RewardCard sailing={sailing} reward={reward} standing={standing} source={source} />
       )}
+      <BookingActions sailing={sailing} />
       <RewardTable
         sailing={sailing}
         standing={standing}

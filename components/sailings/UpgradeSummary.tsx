@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { WagerDisclosure } from '@/components/decisions/WagerDisclosure';
 import { IconTile } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
@@ -65,6 +66,7 @@ export function UpgradeSummary({ sailing, standing }: UpgradeSummaryProps): Reac
       {notes.map(({ kind, text }) => (
         <NoteLine key={kind} {...NOTE_APPEARANCES[kind]} text={text} />
       ))}
+      {canEarn && line.kind === 'upgrade' && <WagerDisclosure points={line.pointsNeeded} />}
     </View>
   );
 }

@@ -22,3 +22,12 @@ export function getCabinRank(cabinType: CabinType | null | undefined): number {
 export function formatGuests(guestCount: number | null): string {
   return guestCount === null ? 'Guests not stated' : formatCount(guestCount, 'guest');
 }
+
+/** `Balcony for 2 guests`, or `Balcony` when the flyer omits the guests. */
+export function formatCabinOffer(offer: {
+  cabinType: CabinType;
+  guestCount: number | null;
+}): string {
+  const cabin = CABIN_LABELS[offer.cabinType];
+  return offer.guestCount === null ? cabin : `${cabin} for ${formatGuests(offer.guestCount)}`;
+}

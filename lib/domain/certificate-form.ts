@@ -32,6 +32,8 @@ function parseUsd(text: string, context: z.RefinementCtx): number | null {
 
 const codeSchema = z.string().max(MAX_CODE_LENGTH, `Use ${MAX_CODE_LENGTH} characters or fewer.`);
 
+export const reservationNumberSchema = z.string().trim().pipe(codeSchema);
+
 const certificateFieldsSchema = z.object({
   value: z
     .string()
@@ -46,7 +48,7 @@ const certificateFieldsSchema = z.object({
   tierId: z.string().transform((tierId) => (tierId === '' ? null : tierId)),
   expiresOn: certificateSchema.shape.expiresOn,
   status: certificateSchema.shape.status,
-  reservationNumber: z.string().trim().pipe(codeSchema),
+  reservationNumber: reservationNumberSchema,
 });
 
 export type CertificateInput = z.input<typeof certificateFieldsSchema>;

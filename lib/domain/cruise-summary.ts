@@ -9,6 +9,7 @@ import { findTier, getTierProgress, type TierProgress } from './tiers';
 export interface CruiseSummary extends ChartResolution {
   cruise: Cruise;
   shipName: string;
+  shipClass: string | undefined;
   phase: CruisePhase;
   /** Oldest first. */
   entries: readonly PointEntry[];
@@ -37,6 +38,7 @@ export function summarizeCruise(
     ...resolution,
     cruise,
     shipName: getShipName(catalog.ships, cruise.shipId),
+    shipClass: catalog.ships.find(({ id }) => id === cruise.shipId)?.class,
     phase: getCruisePhase(cruise, today),
     entries,
     balance,

@@ -1,4 +1,5 @@
 import { countDays, type CalendarDate, type Timestamp } from './dates';
+import { formatCount } from './format';
 import type { Cruise, Draft, PointEntry } from './records';
 
 export type CruisePhase = 'active' | 'upcoming' | 'past';
@@ -37,6 +38,12 @@ export function formatTripDay(cruise: CruiseDates, today: CalendarDate): string 
   return `Day ${countDays(cruise.sailDate, today) + 1} of ${countNights(cruise) + 1}`;
 }
 
+/** `Sails tomorrow` or `Sails in 12 days` */
+export function formatDaysToSail(cruise: CruiseDates, today: CalendarDate): string {
+  const dayCount = countDays(today, cruise.sailDate);
+  return dayCount === 1 ? 'Sails tomorrow' : `Sails in ${formatCount(dayCount, 'day')}`;
+}
+
 /**
  * Groups `cruises` by phase, each group starting with the cruise that matters most: the one
  * that is boarding on a turnaround day, the next to sail, and the last to have ended.
@@ -55,9 +62,12 @@ export function groupCruises(
   };
 }
 
+/** Orders entries oldest first. */
+export function compareEntries(a: PointEntry, b: PointEntry): number {
+  return a.loggedAt - b.loggedAt || a.updatedAt - b.updatedAt;
+}
+
 /** Returns the entries of one cruise, oldest first. */
 export function getCruiseEntries(entries: readonly PointEntry[], cruiseId: string): PointEntry[] {
-  return entries
-    .filter((entry) => entry.cruiseId === cruiseId)
-    .sort((a, b) => a.loggedAt - b.loggedAt || a.updatedAt - b.updatedAt);
+  return entries.filter((entry) => entry.cruiseId === cruiseId).sort(compareEntries);
 }

@@ -31,6 +31,12 @@ export function getTierProgress(tiers: readonly Tier[], points: number): TierPro
   };
 }
 
+/** Returns where `points` falls on a scale that gives each of `tiers` one unit of length. */
+export function getTierPosition(tiers: readonly Tier[], points: number): number {
+  const position = getTierIndex(tiers, points) + 1 + getTierProgress(tiers, points).fraction;
+  return Math.min(position, tiers.length);
+}
+
 export function findTier(tiers: readonly Tier[], tierId: string | null): Tier | null {
   return tiers.find(({ id }) => id === tierId) ?? null;
 }

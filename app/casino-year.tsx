@@ -1,0 +1,1 @@
+export { CasinoYearScreen as default } from '@/components/casino-year/CasinoYearScreen';

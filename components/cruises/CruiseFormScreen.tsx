@@ -1,0 +1,123 @@
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import { DateField } from '@/components/ui/DateField';
+import { FormScreen } from '@/components/ui/FormScreen';
+import { PickerField } from '@/components/ui/PickerField';
+import { TextField } from '@/components/ui/TextField';
+import { useFormScreen } from '@/components/ui/use-form-screen';
+import { useCatalog } from '@/lib/catalog/hooks';
+import { getShipName } from '@/lib/domain/catalog';
+import {
+  addCruise,
+  cruiseFormSchema,
+  editCruise,
+  getBlankCruiseForm,
+  getMovedDisembarkDate,
+  toCruiseForm,
+} from '@/lib/domain/cruise-form';
+import { countNights, getCruisePhase } from '@/lib/domain/cruises';
+import type { CalendarDate } from '@/lib/domain/dates';
+import { formatCount } from '@/lib/domain/format';
+import type { Cruise } from '@/lib/domain/records';
+import { useSaveChanges } from '@/lib/records/hooks';
+import { useServices } from '@/lib/services/services';
+import { useToday } from '@/lib/services/time';
+
+interface CruiseFormScreenProps {
+  /** The cruise to edit; undefined adds one. */
+  cruise?: Cruise;
+  startsInPast?: boolean;
+}
+
+export function CruiseFormScreen({
+  cruise,
+  startsInPast = false,
+}: CruiseFormScreenProps): ReactNode {
+  const { clock, createId } = useServices();
+  const { ships } = useCatalog();
+  const today = useToday();
+  const saveChanges = useSaveChanges();
+  const [cruiseId] = useState(() => cruise?.id ?? createId());
+
+  const { form, submit } = useFormScreen({
+    schema: cruiseFormSchema,
+    defaultValues: cruise ? toCruiseForm(cruise) : getBlankCruiseForm(today, startsInPast),
+    onSave: (fields) =>
+      saveChanges(
+        ...(cruise ? editCruise(cruise, fields) : addCruise(cruiseId, fields, clock.getNow())),
+      ),
+    onSaved: cruise
+      ? undefined
+      : () => router.replace({ pathname: '/cruises/[cruiseId]', params: { cruiseId } }),
+  });
+  const { control } = form;
+  const dates = useWatch({ control, name: 'dates' });
+  const nights = countNights(dates);
+  const isPast = getCruisePhase(dates, today) === 'past';
+
+  const shipIds = new Set([...ships.map(({ id }) => id), ...(cruise ? [cruise.shipId] : [])]);
+  const shipOptions = [...shipIds]
+    .map((id) => ({ value: id, label: getShipName(ships, id) }))
+    .sort((a, b) => a.label.localeCompare(b.label));
+
+  function moveDisembarkDate(sailDate: CalendarDate): void {
+    form.setValue('dates.disembarkDate', getMovedDisembarkDate(dates, sailDate));
+    form.clearErrors('dates');
+  }
+
+  return (
+    <FormScreen title={cruise ? 'Edit cruise' : 'Add cruise'} onSubmit={submit}>
+      <PickerField
+        control={control}
+        name="shipId"
+        label="Ship"
+        icon="boat-outline"
+        placeholder="Choose your ship"
+        options={shipOptions}
+      />
+      <DateField
+        control={control}
+        name="dates.sailDate"
+        label="Sail date"
+        onPick={moveDisembarkDate}
+      />
+      <DateField
+        control={control}
+        name="dates.disembarkDate"
+        label="Disembark date"
+        hint={nights >= 0 ? formatCount(nights, 'night') : 'This is before the sail date.'}
+      />
+      {isPast && !cruise && (
+        <TextField
+          control={control}
+          name="finalBalance"
+          label="Final balance"
+          icon="ribbon-outline"
+          placeholder="Optional"
+          hint="The points you earned on this cruise."
+          inputMode="numeric"
+        />
+      )}
+      {!isPast && (
+        <TextField
+          control={control}
+          name="pointsLimit"
+          label="Personal points limit"
+          icon="flag-outline"
+          placeholder="Optional"
+          hint="Marked on your tier bar, and mentioned once if you pass it."
+          inputMode="numeric"
+        />
+      )}
+      <TextField
+        control={control}
+        name="notes"
+        label="Notes"
+        placeholder="Cabin number, host’s name…"
+        multiline
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,69 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { useCruiseSummary } from '@/components/cruises/use-cruise-summary';
+import { getSailingsHref } from '@/components/sailings/hrefs';
+import { SailingSkeletons } from '@/components/sailings/MissingChart';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { closeScreen } from '@/components/ui/ScreenHeader';
+import { Text } from '@/components/ui/Text';
+import { colors } from '@/constants/theme';
+import { putRecord } from '@/lib/domain/changes';
+import type { Cruise, Goal } from '@/lib/domain/records';
+import { findDeparture } from '@/lib/domain/sailings/saved';
+import { useRecords, useSaveChanges } from '@/lib/records/hooks';
+
+import { GoalOptions } from './GoalOptions';
+import { useFutureSailings } from './use-future-sailings';
+
+export function GoalScreen({ cruise }: { cruise: Cruise }): ReactNode {
+  const summary = useCruiseSummary(cruise);
+  const saves = useRecords((records) => records.savedSailings);
+  const chartSailings = useFutureSailings(summary.chart);
+  const saveChanges = useSaveChanges();
+  const sailings = saves.flatMap(({ departure }) =>
+    chartSailings.status === 'ready'
+      ? (findDeparture(chartSailings.sailings, departure) ?? [])
+      : [],
+  );
+
+  async function saveGoal(goal: Goal | null): Promise<void> {
+    if (await saveChanges(putRecord('cruises', { ...cruise, goal }))) closeScreen();
+  }
+
+  return (
+    <Screen
+      title="Goal"
+      subtitle={summary.shipName}
+      footer={
+        cruise.goal && (
+          <Button label="Remove goal" variant="secondary" onPress={() => saveGoal(null)} />
+        )
+      }
+    >
+      {chartSailings.status === 'loading' && <SailingSkeletons heights={[240, 240]} />}
+      {chartSailings.status !== 'loading' && sailings.length === 0 && (
+        <EmptyState
+          icon="flag-outline"
+          title={saves.length === 0 ? 'Save a sailing first' : 'No saved sailing is on this chart'}
+          message="Save a sailing you would take, then pick its cabin here to see when you have enough points."
+          action={{
+            label: 'Browse sailings',
+            onPress: () => router.dismissTo(getSailingsHref({ cruiseId: cruise.id })),
+          }}
+        />
+      )}
+      {sailings.length > 0 && (
+        <Text color={colors.textSecondary}>
+          Pick a cabin on one of your saved sailings. Your cruise will show when you have enough
+          points for it.
+        </Text>
+      )}
+      {sailings.map((sailing) => (
+        <GoalOptions key={sailing.id} sailing={sailing} summary={summary} onPick={saveGoal} />
+      ))}
+    </Screen>
+  );
+}

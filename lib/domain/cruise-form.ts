@@ -1,0 +1,98 @@
+import { z } from 'zod';
+
+import { putRecord, type Change } from './changes';
+import { countNights, createCruise, getCruisePhase } from './cruises';
+import {
+  addDays,
+  toCalendarDate,
+  toLocalTimestamp,
+  type CalendarDate,
+  type Timestamp,
+} from './dates';
+import { formatNumber } from './format';
+import { noteFieldSchema, optionalPointsFieldSchema } from './points-input';
+import type { Cruise } from './records';
+
+const MAX_NIGHTS = 60;
+const DEFAULT_NIGHTS = 7;
+const DISEMBARK_HOUR = 8;
+
+export const cruiseFormSchema = z.object({
+  shipId: z.string().min(1, 'Choose your ship.'),
+  // The dates are validated as a pair of their own, so their error shows beside any other.
+  dates: z
+    .object({ sailDate: z.string(), disembarkDate: z.string() })
+    .superRefine((dates, context) => {
+      const nights = countNights(dates);
+      const addIssue = (message: string): void =>
+        context.addIssue({ code: 'custom', path: ['disembarkDate'], message });
+      if (nights < 0) addIssue('Disembark on or after the sail date.');
+      if (nights > MAX_NIGHTS) {
+        addIssue(`That is ${formatNumber(nights)} nights. A cruise can be ${MAX_NIGHTS} at most.`);
+      }
+    }),
+  finalBalance: optionalPointsFieldSchema,
+  pointsLimit: optionalPointsFieldSchema,
+  notes: noteFieldSchema,
+});
+
+export type CruiseFormInput = z.input<typeof cruiseFormSchema>;
+export type CruiseFields = z.output<typeof cruiseFormSchema>;
+
+export function getBlankCruiseForm(today: CalendarDate, isPast: boolean): CruiseFormInput {
+  const sailDate = isPast ? addDays(today, -DEFAULT_NIGHTS - 1) : today;
+  return {
+    shipId: '',
+    dates: { sailDate, disembarkDate: addDays(sailDate, DEFAULT_NIGHTS) },
+    finalBalance: '',
+    pointsLimit: '',
+    notes: '',
+  };
+}
+
+export function toCruiseForm(cruise: Cruise): CruiseFormInput {
+  const { shipId, sailDate, disembarkDate, pointsLimit, notes } = cruise;
+  return {
+    shipId,
+    dates: { sailDate, disembarkDate },
+    finalBalance: '',
+    pointsLimit: pointsLimit === null ? '' : formatNumber(pointsLimit),
+    notes,
+  };
+}
+
+/** Keeps the length of the cruise when its sail date moves, unless that length is invalid. */
+export function getMovedDisembarkDate(
+  dates: CruiseFormInput['dates'],
+  sailDate: CalendarDate,
+): CalendarDate {
+  const nights = countNights(dates);
+  return nights >= 0 && nights <= MAX_NIGHTS ? addDays(sailDate, nights) : dates.disembarkDate;
+}
+
+export function editCruise(cruise: Cruise, fields: CruiseFields): Change[] {
+  const { shipId, dates, pointsLimit, notes } = fields;
+  return [putRecord('cruises', { ...cruise, shipId, ...dates, pointsLimit, notes })];
+}
+
+/** A past cruise can come with its final balance, which becomes its one entry. */
+export function addCruise(
+  cruiseId: string,
+  { shipId, dates, finalBalance, pointsLimit, notes }: CruiseFields,
+  now: Timestamp,
+): Change[] {
+  const cruise = createCruise(cruiseId, { shipId, ...dates, notes }, now);
+  if (getCruisePhase(cruise, toCalendarDate(now)) !== 'past') {
+    return [putRecord('cruises', { ...cruise, pointsLimit })];
+  }
+  if (finalBalance === null) return [putRecord('cruises', cruise)];
+
+  const entry = {
+    id: `${cruiseId}:final`,
+    cruiseId,
+    balance: finalBalance,
+    loggedAt: toLocalTimestamp(dates.disembarkDate, DISEMBARK_HOUR),
+    note: '',
+  };
+  return [putRecord('cruises', cruise), putRecord('pointEntries', entry)];
+}
