@@ -195,6 +195,7 @@ def test_port_spellings(text, expected):
         ("14 Night Spain & Bermuda Transatlantic", "Barcelona, Spain", "Transatlantic"),
         ("7 Night Italy, France & Spain", "Barcelona, Spain", "Mediterranean"),
         ("3 Night Weekend Cruise", "Sydney, Australia", "Australia & South Pacific"),
+        ("22 Night Los Angeles To Tokyo", "Los Angeles, California", "Transpacific"),
         ("3 Night Weekend Cruise", "Dubai", "Other"),
     ],
 )

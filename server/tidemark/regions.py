@@ -7,11 +7,12 @@ from tidemark.text import build_key
 
 UNKNOWN_REGION = "Other"
 
+_WEST_COAST_PORTS = "los angeles|san diego|seattle|vancouver"
 # The first match wins, so crossings precede the regions that they visit. Each pattern matches
 # the start of a word, because flyers truncate itineraries.
 _ITINERARY_PATTERNS = {
     "Transatlantic": "transatl",
-    "Transpacific": "transpac|tokyo to (los angeles|vancouver|seattle)",
+    "Transpacific": f"transpac|tokyo to ({_WEST_COAST_PORTS})|({_WEST_COAST_PORTS}) to tokyo",
     "Panama Canal": "panama canal",
     "Alaska": "alaska|hubbard",
     "Hawaii": "hawaii",
@@ -20,7 +21,7 @@ _ITINERARY_PATTERNS = {
     "Bahamas": "bahama|perfect day(?! mexico)|cococay",
     "Canada & New England": "canada|new england",
     "Mexico (Pacific)": "cabo|ensenada|catalina|mazatlan|vallarta|mexican riviera",
-    "Pacific Coast": "pacific coast|vancouver to (los angeles|san diego)",
+    "Pacific Coast": f"pacific coast|({_WEST_COAST_PORTS}) to ({_WEST_COAST_PORTS})",
     "Repositioning": "to (cape liberty|cape town|baltimore|boston|brisbane|miami|singapore)",
     "Australia & South Pacific": "south pacific|new zealand|queensland|hobart|tasmania|australia",
     "Asia": "japan|korea|vietnam|thailand|malaysia|taiwan|okinawa|penang|phuket",

@@ -2,13 +2,18 @@
 
 import csv
 import io
-from collections.abc import Iterator
+import re
+from collections.abc import Iterable, Iterator
+from itertools import islice
 
 from tidemark.errors import FlyerError
+from tidemark.flyers import limits
 from tidemark.flyers.columns import REQUIRED_FLYER_COLUMNS, is_header
 from tidemark.flyers.tables import Record, TableRow, extract_records
 
 DELIMITERS = ",;\t|"
+
+_FILLED_LINE = re.compile(r"\w[^\r\n]*")
 
 
 def read_csv_records(file_name: str, content: bytes) -> Iterator[Record]:
@@ -19,12 +24,14 @@ def read_csv_records(file_name: str, content: bytes) -> Iterator[Record]:
         raise FlyerError(
             f"{file_name}, line {line_number}", "text is not UTF-8; save the file as CSV UTF-8"
         ) from error
-    return extract_records(_read_rows(file_name, text, _find_delimiter(text)))
+    lines = [line[0] for line in islice(_FILLED_LINE.finditer(text), 2 * limits.MAX_ROW_COUNT)]
+    limits.check_row_count(file_name, len(lines) - limits.HEADER_ROW_COUNT)
+    return extract_records(_read_rows(file_name, text, _find_delimiter(lines)))
 
 
-def _find_delimiter(text: str) -> str:
+def _find_delimiter(lines: Iterable[str]) -> str:
     """Return the delimiter of the header line; titles and values may contain the others."""
-    for line in io.StringIO(text, newline=""):
+    for line in lines:
         for delimiter in DELIMITERS:
             if is_header(line.split(delimiter)):
                 return delimiter
@@ -39,7 +46,8 @@ def _read_rows(file_name: str, text: str, delimiter: str) -> Iterator[TableRow]:
             location = f"{file_name}, line {line_number}"
             if reader.line_num > line_number and _contains_rows(cells, delimiter):
                 raise FlyerError(location, "a quoted value is not closed")
-            yield TableRow(location, cells)
+            if any(cells):
+                yield TableRow(location, cells)
             line_number = reader.line_num + 1
     except csv.Error as error:
         raise FlyerError(f"{file_name}, line {line_number}", f"invalid CSV: {error}") from error

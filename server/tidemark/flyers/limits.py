@@ -7,6 +7,7 @@ MAX_FILE_BYTES = 50 * MEGABYTE
 MAX_UNZIPPED_BYTES = 250 * MEGABYTE
 MAX_PAGE_COUNT = 500
 MAX_ROW_COUNT = 200_000
+HEADER_ROW_COUNT = 1
 
 
 def check_file_size(file_name: str, byte_count: int) -> None:

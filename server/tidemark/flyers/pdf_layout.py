@@ -1,6 +1,7 @@
 """Rebuilds table cells from a PDF page's positioned text."""
 
-from collections.abc import Sequence
+from collections import defaultdict
+from collections.abc import Iterator, Sequence, Set
 
 from tidemark.flyers.columns import is_header
 from tidemark.flyers.pdf_text import Fragment, Line
@@ -21,19 +22,15 @@ def join_wrapped_lines(lines: Sequence[Line]) -> list[Line]:
         for index, line in enumerate(lines)
         if has_offer_content(get_texts(line)[:1]) or is_header(get_texts(line))
     }
-    blocks = {index: list(lines[index]) for index in row_indexes}
+    owner_indexes = {
+        index: row_index
+        for row_index in sorted(row_indexes)
+        for step in (-1, 1)
+        for index in _find_wrapped_lines(lines, row_indexes, row_index, step)
+    }
+    blocks: dict[int, Line] = defaultdict(list)
     for index, line in enumerate(lines):
-        if index in row_indexes:
-            continue
-        owner_index = min(
-            row_indexes & {index - 1, index + 1},
-            key=lambda row_index: abs(lines[row_index][0].y - line[0].y),
-            default=None,
-        )
-        if owner_index is not None and _is_continuation(line, lines[owner_index]):
-            blocks[owner_index] += line
-        else:
-            blocks[index] = line
+        blocks[owner_indexes.get(index, index)] += line
     return [
         block if len(block) == len(lines[index]) else _merge_stacked_fragments(block)
         for index, block in sorted(blocks.items())
@@ -56,12 +53,26 @@ def _measure_overlap(first: Fragment, second: Fragment) -> float:
     return min(first.right, second.right) - max(first.left, second.left)
 
 
-def _is_continuation(line: Line, row: Line) -> bool:
+def _find_wrapped_lines(
+    lines: Sequence[Line], row_indexes: Set[int], row_index: int, step: int
+) -> Iterator[int]:
+    """Yield the indexes of a row's wrapped lines: above it if `step` is -1, below it if 1."""
+    row = lines[row_index]
+    for index in range(row_index + step, len(lines) if step == 1 else -1, step):
+        line = lines[index]
+        max_distance = MAX_WRAPPED_LINE_DISTANCE * row[0].height
+        if index + step in row_indexes:
+            max_distance = min(max_distance, abs(lines[index + step][0].y - line[0].y))
+        is_near = abs(lines[index - step][0].y - line[0].y) <= max_distance
+        if index in row_indexes or not is_near or not _fits_in_cells(line, row):
+            return
+        yield index
+
+
+def _fits_in_cells(line: Line, row: Line) -> bool:
     # The first column holds the offer code, which never wraps; text there is a title or footer.
-    return (
-        abs(line[0].y - row[0].y) <= MAX_WRAPPED_LINE_DISTANCE * row[0].height
-        and line[0].left > row[0].right
-        and all(sum(_measure_overlap(part, cell) > 0 for cell in row) <= 1 for part in line)
+    return line[0].left > row[0].right and all(
+        sum(_measure_overlap(fragment, cell) > 0 for cell in row) <= 1 for fragment in line
     )
 
 

@@ -47,8 +47,7 @@ def _check_archive_limits(file_name: str, content: bytes) -> None:
             raise FlyerError(file_name, f"workbook exceeds the limit of {megabytes} MB unzipped")
         for name in archive.namelist():
             if name.startswith("xl/worksheets/"):
-                header_row_count = 1
-                row_count = archive.read(name).count(b"</row>") - header_row_count
+                row_count = archive.read(name).count(b"</row>") - limits.HEADER_ROW_COUNT
                 limits.check_row_count(file_name, row_count)
 
 
