@@ -13,7 +13,9 @@ from tidemark import create_app
 from tidemark.database import db
 from tidemark.models import Model
 
-TEST_DATABASE_URL = os.environ.get("TEST_DATABASE_URL") or "postgresql://localhost/tidemark_test"
+TEST_DATABASE_URL = (
+    os.environ.get("TEST_DATABASE_URL") or "postgresql://postgres@127.0.0.1:5432/tidemark_test"
+)
 TEST_RUN_LOCK_KEY = 100
 TEST_CONFIG = {
     "DATABASE_URL": TEST_DATABASE_URL,

@@ -1,14 +1,19 @@
+import os
+import subprocess
+import sys
 from collections import defaultdict
 from datetime import date
 from itertools import pairwise
 
 import pytest
 
+import prepare_database
 from flyer_files import render_csv, render_flyer_pdf
-from prepare_database import import_samples
 from sample_charts import build_tables
+from tests.conftest import TEST_DATABASE_URL
 from tests.support import parse_content
 from tidemark.cabins import CabinType
+from tidemark.database import parse_database_url
 
 JULY = date(2026, 7, 1)
 
@@ -39,7 +44,7 @@ def test_samples_have_downgrades_and_second_guest_steps(tables):
 
 
 def test_samples_import_as_four_final_charts_and_two_drafts(get_catalog):
-    import_samples(date(2026, 7, 10))
+    prepare_database.import_samples(date(2026, 7, 10))
 
     assert [
         (chart["id"], chart["isFinal"], chart["publishedOn"]) for chart in get_catalog()["charts"]
@@ -51,3 +56,16 @@ def test_samples_import_as_four_final_charts_and_two_drafts(get_catalog):
         ("2608A", False, "2026-07-10"),
         ("2608C", False, "2026-07-10"),
     ]
+
+
+def test_prepare_database_creates_and_migrates_a_missing_database(create_test_app):
+    url = parse_database_url(TEST_DATABASE_URL)
+    url = url.set(database=f"{url.database}_prepared")
+    address = url.render_as_string(hide_password=False)
+    command = [sys.executable, prepare_database.__file__, "--reset", "--empty"]
+
+    subprocess.run(command, env={**os.environ, "DATABASE_URL": address}, check=True)
+
+    health = create_test_app(DATABASE_URL=address).test_client().get("/health").json
+    prepare_database.drop_database(url)
+    assert health == {"status": "ok"}
