@@ -29,7 +29,7 @@ export function PinnedCertificates(): ReactNode {
   // A carousel has the height of one ticket, which keeps the active cruise in view.
   const isCarousel = deadlines.length > (hasActiveCruise ? 1 : MAX_STACKED_TICKETS);
   const ticketWidth = windowWidth - sizes.gutter - spacing.sm - NEXT_TICKET_VISIBLE_WIDTH;
-  const style = isCarousel && { width: ticketWidth };
+  const style = isCarousel && [styles.slide, { width: ticketWidth }];
   const tickets = deadlines.map((deadline) =>
     'certificate' in deadline ? (
       <View key={deadline.certificate.id} style={style}>
@@ -70,5 +70,7 @@ export function PinnedCertificates(): ReactNode {
 const styles = StyleSheet.create({
   container: { gap: spacing.sm },
   carousel: { flexGrow: 0, marginHorizontal: -sizes.gutter },
+  // A row stretches its ticket to the height of the tallest one.
+  slide: { flexDirection: 'row' },
   carouselContent: { gap: spacing.sm, paddingHorizontal: sizes.gutter },
 });

@@ -120,7 +120,7 @@ export const ticketStyles = StyleSheet.create({
 });
 
 const styles = StyleSheet.create({
-  ticket: { flexGrow: 1, borderRadius: radii.card, borderWidth: 1, backgroundColor: colors.card },
+  ticket: { width: '100%', borderRadius: radii.card, borderWidth: 1, backgroundColor: colors.card },
   gradient: { position: 'absolute', inset: 0, borderRadius: radii.card - 1 },
   body: { flexGrow: 1 },
   perforation: { paddingHorizontal: spacing.lg },

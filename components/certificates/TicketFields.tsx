@@ -8,9 +8,9 @@ import { Text } from '@/components/ui/Text';
 import { colors, fonts, sizes, spacing, typography } from '@/constants/theme';
 import { findOfferCode } from '@/lib/domain/offer-code';
 
+import { getCertificateColor } from './certificate-colors';
 import type { CertificateFieldsProps } from './CertificateFields';
 import { Ticket, TicketStatus, ticketStyles } from './Ticket';
-import { getCertificateColor } from './certificate-colors';
 
 interface TicketInputProps extends TextInputProps, Pick<CertificateFieldsProps, 'form'> {
   name: 'value' | 'offerCode';
@@ -81,27 +81,25 @@ export function TicketFields({ form, draft }: CertificateFieldsProps): ReactNode
   );
 
   return (
-    <View>
-      <Ticket color={getCertificateColor(draft)} stub={stub}>
-        <View style={[ticketStyles.head, styles.section]}>
-          <TicketInput
-            form={form}
-            name="value"
-            label="Value"
-            placeholder="$ Optional"
-            keyboardType="decimal-pad"
-            maxFontSizeMultiplier={1.2}
-            style={styles.value}
-          />
-          <TicketStatus summary={draft} />
-        </View>
-      </Ticket>
-    </View>
+    <Ticket color={getCertificateColor(draft)} stub={stub}>
+      <View style={[ticketStyles.head, styles.section]}>
+        <TicketInput
+          form={form}
+          name="value"
+          label="Value (optional)"
+          placeholder="$0"
+          keyboardType="decimal-pad"
+          maxFontSizeMultiplier={1.2}
+          style={styles.value}
+        />
+        <TicketStatus summary={draft} />
+      </View>
+    </Ticket>
   );
 }
 
 const styles = StyleSheet.create({
-  section: { paddingVertical: spacing.lg, gap: spacing.lg },
+  section: { width: '100%', paddingVertical: spacing.lg, gap: spacing.lg },
   input: {
     minHeight: sizes.touchTarget,
     padding: 0,

@@ -62,24 +62,22 @@ export function OfferCodeConfirmed({ summary }: { summary: CruiseSummary }): Rea
   return (
     <Screen title="Scan offer code" subtitle={shipName} isModal footer={footer}>
       <View style={styles.center}>
-        <View>
-          <Ticket color={colors.success} stub={stub}>
-            <View aria-live="polite" style={styles.body}>
-              <IconTile name="checkmark" size={56} color={colors.success} />
-              <Text role="heading" variant="display" isCentered>
-                {tierText}
-              </Text>
-              <Text variant="subheading" color={colors.success}>
-                Confirmed
-              </Text>
-            </View>
-          </Ticket>
-        </View>
+        <Ticket color={colors.success} stub={stub}>
+          <View aria-live="polite" style={styles.body}>
+            <IconTile name="checkmark" size={56} color={colors.success} />
+            <Text role="heading" variant="display" isCentered>
+              {tierText}
+            </Text>
+            <Text variant="subheading" color={colors.success}>
+              Confirmed
+            </Text>
+          </View>
+        </Ticket>
         {chart?.id !== expectedChartId && (
           <Banner
             icon="cloud-offline"
             title="This chart isn’t on your phone"
-            message="Your code is saved. A current chart downloads once you’re online and it’s published."
+            message="Your code is saved. New charts download when you’re online."
           />
         )}
       </View>

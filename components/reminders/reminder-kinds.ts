@@ -27,7 +27,7 @@ export const REMINDER_APPEARANCES: Record<ReminderKind, ReminderAppearance> = {
     icon: 'alarm',
     color: colors.danger,
     title: 'Last day to book',
-    subtitle: 'Only if added too late for the 4-day reminder',
+    subtitle: 'Only for a certificate added late, 9:00 AM',
   },
   redeem_afternoon: {
     icon: 'sunny',

@@ -51,7 +51,7 @@ const longest = buildExpiring('2026-07-21', {
 });
 
 async function submitInvalidValue(page: Page): Promise<void> {
-  await page.getByLabel('Value').fill('1.200');
+  await page.getByLabel('Value (optional)').fill('1.200');
   await page.getByRole('button', { name: 'Save certificate' }).click();
 }
 

@@ -19,5 +19,9 @@ export const scenarios: Scenario[] = [
     preferences: { disabledReminderKinds: ['chart_drop'] },
   },
   { name: 'reminders-over-limit', path, records: { ...records, certificates: manyCertificates } },
-  { name: 'reminders-settings-denied', path: '/settings', notificationPermission: 'denied' },
+  {
+    name: 'reminders-settings-denied',
+    path: '/settings/reminders',
+    notificationPermission: 'denied',
+  },
 ];
