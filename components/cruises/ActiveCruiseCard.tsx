@@ -6,9 +6,7 @@ import { CertificateStatusLines } from '@/components/certificates/CertificateSta
 import { BalanceRing } from '@/components/points/BalanceRing';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
-import { ShipBackdrop } from '@/components/ui/ShipBackdrop';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors, spacing } from '@/constants/theme';
@@ -18,27 +16,24 @@ import type { Cruise } from '@/lib/domain/records';
 import { formatPointsToNext, formatTier } from '@/lib/domain/tiers';
 import { useToday } from '@/lib/services/time';
 
+import { ShipHeader } from './ShipHeader';
 import { useCruiseSummary } from './use-cruise-summary';
 
 export function ActiveCruiseCard({ cruise }: { cruise: Cruise }): ReactNode {
   const { shipName, shipClass, balance, tiers, progress, confirmedTier } = useCruiseSummary(cruise);
   const today = useToday();
+  const dates = formatDateRange(cruise.sailDate, cruise.disembarkDate);
   const params = { cruiseId: cruise.id };
 
   return (
     <Card isFlush>
       <Touchable onPress={() => router.push({ pathname: '/cruises/[cruiseId]', params })}>
-        <View style={styles.header}>
-          <ShipBackdrop shipClass={shipClass} />
-          <Row isSpread>
-            <Text variant="heading">{shipName}</Text>
-            <Icon name="chevron-forward" color={colors.textOnGradient} />
-          </Row>
-          <Text variant="detail" color={colors.textOnGradient}>
-            {formatTripDay(cruise, today)} ·{' '}
-            {formatDateRange(cruise.sailDate, cruise.disembarkDate)}
-          </Text>
-        </View>
+        <ShipHeader
+          shipClass={shipClass}
+          title={shipName}
+          detail={`${formatTripDay(cruise, today)} · ${dates}`}
+          hasChevron
+        />
         <View style={styles.body}>
           <Row gap={spacing.lg}>
             <BalanceRing balance={balance} tiers={tiers} size="small" />
@@ -68,7 +63,6 @@ export function ActiveCruiseCard({ cruise }: { cruise: Cruise }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.xxs, padding: spacing.lg, paddingBottom: 36 },
   body: { gap: spacing.md, padding: spacing.lg },
   tier: { flex: 1, gap: spacing.xxs },
   button: { marginHorizontal: spacing.lg, marginBottom: spacing.lg },

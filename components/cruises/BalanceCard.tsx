@@ -35,7 +35,7 @@ export function BalanceCard({ summary }: { summary: CruiseSummary }): ReactNode 
         <Text variant="overline" color={colors.textOnGradient}>
           {formatPhase(summary, today)}
         </Text>
-        <BalanceRing balance={balance} tiers={tiers} size="large" />
+        <BalanceRing balance={balance} tiers={tiers} size="large" isFinal={!canEarnMore} />
       </View>
       <View style={styles.body}>
         <Row isSpread isWrapping>

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
+import { Card } from '@/components/ui/Card';
 import { DateField } from '@/components/ui/DateField';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { PickerField } from '@/components/ui/PickerField';
@@ -24,6 +25,8 @@ import type { Cruise } from '@/lib/domain/records';
 import { useSaveChanges } from '@/lib/records/hooks';
 import { useServices } from '@/lib/services/services';
 import { useToday } from '@/lib/services/time';
+
+import { ShipHeader } from './ShipHeader';
 
 interface CruiseFormScreenProps {
   /** The cruise to edit; undefined adds one. */
@@ -53,9 +56,16 @@ export function CruiseFormScreen({
       : () => router.replace({ pathname: '/cruises/[cruiseId]', params: { cruiseId } }),
   });
   const { control } = form;
-  const dates = useWatch({ control, name: 'dates' });
+  const [shipId, dates, finalBalance, pointsLimit] = useWatch({
+    control,
+    name: ['shipId', 'dates', 'finalBalance', 'pointsLimit'],
+  });
   const nights = countNights(dates);
   const isPast = getCruisePhase(dates, today) === 'past';
+
+  // A field that holds text stays visible when the dates change, so that its error can be seen.
+  const hasFinalBalance = (isPast && !cruise) || finalBalance !== '';
+  const hasPointsLimit = !isPast || pointsLimit !== '';
 
   const shipIds = new Set([...ships.map(({ id }) => id), ...(cruise ? [cruise.shipId] : [])]);
   const shipOptions = [...shipIds]
@@ -69,6 +79,13 @@ export function CruiseFormScreen({
 
   return (
     <FormScreen title={cruise ? 'Edit cruise' : 'Add cruise'} onSubmit={submit}>
+      <Card isFlush>
+        <ShipHeader
+          shipClass={ships.find(({ id }) => id === shipId)?.class}
+          title={shipId === '' ? 'Your cruise' : getShipName(ships, shipId)}
+          detail={nights < 0 ? 'Check your dates' : formatCount(nights, 'night')}
+        />
+      </Card>
       <PickerField
         control={control}
         name="shipId"
@@ -83,13 +100,8 @@ export function CruiseFormScreen({
         label="Sail date"
         onPick={moveDisembarkDate}
       />
-      <DateField
-        control={control}
-        name="dates.disembarkDate"
-        label="Disembark date"
-        hint={nights >= 0 ? formatCount(nights, 'night') : 'This is before the sail date.'}
-      />
-      {isPast && !cruise && (
+      <DateField control={control} name="dates.disembarkDate" label="Disembark date" />
+      {hasFinalBalance && (
         <TextField
           control={control}
           name="finalBalance"
@@ -100,7 +112,7 @@ export function CruiseFormScreen({
           inputMode="numeric"
         />
       )}
-      {!isPast && (
+      {hasPointsLimit && (
         <TextField
           control={control}
           name="pointsLimit"

@@ -30,7 +30,7 @@ type TimelineItem =
 function listItems(groups: Record<CruisePhase, Cruise[]>): TimelineItem[] {
   function listSection(phase: CruisePhase, title: string): TimelineItem[] {
     const cards = groups[phase].map((cruise) => ({ type: phase, key: cruise.id, cruise }));
-    return cards.length > 0 ? [{ type: 'header', key: phase, title }, ...cards] : [];
+    return cards.length > 0 ? [{ type: 'header', key: `header:${phase}`, title }, ...cards] : [];
   }
   return [
     ...listSection('active', 'Active'),

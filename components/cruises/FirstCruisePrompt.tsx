@@ -25,8 +25,7 @@ export function FirstCruisePrompt(): ReactNode {
             Add your first cruise.
           </Text>
           <Text color={colors.textSecondary} isCentered>
-            Log your points on board to see your tier and the cabins it unlocks, even without
-            signal.
+            Log points on board to see your tier and the cabins it unlocks. No signal needed.
           </Text>
           <Button
             label="Add a cruise"

@@ -11,7 +11,6 @@ import { colors } from '@/constants/theme';
 import type { CruiseSummary } from '@/lib/domain/cruise-summary';
 import { countChanges } from '@/lib/domain/decisions/tier-comparison';
 import { formatNumber } from '@/lib/domain/format';
-import { formatTier } from '@/lib/domain/tiers';
 
 import { useTierComparison, type ReadyComparison } from './use-tier-comparison';
 
@@ -47,7 +46,9 @@ export function NextTierCard({ summary }: { summary: CruiseSummary }): ReactNode
   return (
     <Card onPress={hasLists ? () => router.push({ pathname: '/next-tier', params }) : undefined}>
       <Row isSpread>
-        <Text variant="bodyStrong">Sailings at the {formatTier(comparison.step.nextTier)}</Text>
+        <Text variant="bodyStrong">
+          Sailings at the next tier ({formatNumber(comparison.step.nextTier.minPoints)})
+        </Text>
         {hasLists && <Icon name="chevron-forward" size={18} color={colors.textMuted} />}
       </Row>
       {comparison.status === 'loading' && <Skeleton height={41} />}

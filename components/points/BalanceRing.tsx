@@ -28,10 +28,12 @@ interface BalanceRingProps {
   balance: number;
   tiers: readonly Tier[];
   size: keyof typeof RINGS;
+  /** Closes the ring, for a cruise on which no more points can be earned. */
+  isFinal?: boolean;
 }
 
 /** The balance in a ring that fills toward the next tier, and glows once when it reaches one. */
-export function BalanceRing({ balance, tiers, size }: BalanceRingProps): ReactNode {
+export function BalanceRing({ balance, tiers, size, isFinal }: BalanceRingProps): ReactNode {
   const { maxFontSize, ...ring } = RINGS[size];
   const shownBalance = useCountUp(balance);
   const textWidth = ring.size - ring.strokeWidth * 4;
@@ -53,7 +55,10 @@ export function BalanceRing({ balance, tiers, size }: BalanceRingProps): ReactNo
   return (
     <View accessible role="img" aria-label={`${formatCount(balance, 'point')} earned`}>
       <Animated.View style={[StyleSheet.absoluteFill, styles.glow, glowStyle]} />
-      <ProgressRing fraction={getTierProgress(tiers, shownBalance).fraction} {...ring}>
+      <ProgressRing
+        fraction={isFinal && balance > 0 ? 1 : getTierProgress(tiers, shownBalance).fraction}
+        {...ring}
+      >
         <Text
           variant="display"
           isTabular

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 
-import { colors } from '@/constants/theme';
+import { colors, radii } from '@/constants/theme';
 
 import { Field, FieldBox, fieldStyles } from './Field';
 import { Icon } from './Icon';
@@ -55,7 +55,7 @@ export function PickerField<Values extends FieldValues, Output>({
       selectedValue={field.value}
       onValueChange={(value) => field.onChange(value)}
       itemStyle={styles.wheelItem}
-      style={isWheel ? undefined : styles.overlay}
+      style={isWheel ? undefined : styles.coveredPicker}
     >
       {[{ value: '', label: placeholder }, ...options].map(({ value, label: optionLabel }) => (
         <Picker.Item key={value} value={value} label={optionLabel} />
@@ -77,9 +77,11 @@ export function PickerField<Values extends FieldValues, Output>({
           {isOpen && picker}
         </>
       ) : (
-        <View>
-          <View aria-hidden>{box}</View>
+        <View style={styles.stack}>
           {picker}
+          <View aria-hidden style={styles.cover}>
+            {box}
+          </View>
         </View>
       )}
     </Field>
@@ -89,6 +91,14 @@ export function PickerField<Values extends FieldValues, Output>({
 const styles = StyleSheet.create({
   placeholder: { color: colors.textMuted },
   wheelItem: { color: colors.text, fontSize: 19 },
-  // Android's screen reader skips a view whose opacity is exactly 0.
-  overlay: { position: 'absolute', width: '100%', height: '100%', opacity: 0.01 },
+  // The field covers the picker and lets touches through. A screen reader skips a transparent view.
+  stack: { borderRadius: radii.control, overflow: 'hidden' },
+  cover: { pointerEvents: 'none', backgroundColor: colors.background },
+  coveredPicker: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    color: colors.text,
+    backgroundColor: colors.background,
+  },
 });

@@ -1,14 +1,8 @@
 import { z } from 'zod';
 
 import { putRecord, type Change } from './changes';
-import { countNights, createCruise, getCruisePhase } from './cruises';
-import {
-  addDays,
-  toCalendarDate,
-  toLocalTimestamp,
-  type CalendarDate,
-  type Timestamp,
-} from './dates';
+import { countNights, createCruise } from './cruises';
+import { addDays, toLocalTimestamp, type CalendarDate, type Timestamp } from './dates';
 import { formatNumber } from './format';
 import { noteFieldSchema, optionalPointsFieldSchema } from './points-input';
 import type { Cruise } from './records';
@@ -81,17 +75,14 @@ export function addCruise(
   { shipId, dates, finalBalance, pointsLimit, notes }: CruiseFields,
   now: Timestamp,
 ): Change[] {
-  const cruise = createCruise(cruiseId, { shipId, ...dates, notes }, now);
-  if (getCruisePhase(cruise, toCalendarDate(now)) !== 'past') {
-    return [putRecord('cruises', { ...cruise, pointsLimit })];
-  }
+  const cruise = { ...createCruise(cruiseId, { shipId, ...dates, notes }, now), pointsLimit };
   if (finalBalance === null) return [putRecord('cruises', cruise)];
 
   const entry = {
     id: `${cruiseId}:final`,
     cruiseId,
     balance: finalBalance,
-    loggedAt: toLocalTimestamp(dates.disembarkDate, DISEMBARK_HOUR),
+    loggedAt: Math.min(now, toLocalTimestamp(dates.disembarkDate, DISEMBARK_HOUR)),
     note: '',
   };
   return [putRecord('cruises', cruise), putRecord('pointEntries', entry)];
