@@ -32,8 +32,12 @@ export interface DocumentFile<T> {
   removeOldCopies(): Promise<void>;
 }
 
-type Slot<T> =
-  { status: 'absent' } | { status: 'damaged' } | { status: 'valid'; sequence: number; value: T };
+interface Slot {
+  slotPath: string;
+  sequence: number;
+  /** Not validated yet. */
+  data: unknown;
+}
 
 /** The directory that keeps the unreadable files of the document at `path`. */
 export function getArchiveDirectory(path: string): string {
@@ -63,18 +67,22 @@ export function createDocumentFile<T>(
     return slotPath === slotPaths[0] ? slotPaths[1] : slotPaths[0];
   }
 
-  async function readSlot(slotPath: string): Promise<Slot<T>> {
-    const text = await fileStore.readText(slotPath);
-    if (text === null) return { status: 'absent' };
+  /** Resolves to the slots with a valid envelope, newest first, and marks the others as damaged. */
+  async function readSlots(): Promise<Slot[]> {
+    const slots: Slot[] = [];
+    for (const slotPath of slotPaths) {
+      const text = await fileStore.readText(slotPath);
+      if (text === null) continue;
 
-    const json = parseJson(text);
-    const fileVersion = readSchemaVersion(json) ?? schemaVersion;
-    if (fileVersion > schemaVersion) throw new NewerVersionError(slotPath, fileVersion);
+      const json = parseJson(text);
+      const fileVersion = readSchemaVersion(json) ?? schemaVersion;
+      if (fileVersion > schemaVersion) throw new NewerVersionError(slotPath, fileVersion);
 
-    const envelope = envelopeSchema.safeParse(json).data;
-    const data = schema.safeParse(envelope?.data);
-    if (!envelope || !data.success) return { status: 'damaged' };
-    return { status: 'valid', sequence: envelope.sequence, value: data.data };
+      const envelope = envelopeSchema.safeParse(json).data;
+      if (envelope) slots.push({ slotPath, sequence: envelope.sequence, data: envelope.data });
+      else damagedPaths.push(slotPath);
+    }
+    return slots.sort((a, b) => b.sequence - a.sequence);
   }
 
   async function archiveDamagedSlot(slotPath: string): Promise<void> {
@@ -87,18 +95,18 @@ export function createDocumentFile<T>(
 
   return {
     async load() {
-      let value: T | null = null;
-      sequence = 0;
       damagedPaths = [];
-      for (const slotPath of slotPaths) {
-        const slot = await readSlot(slotPath);
-        if (slot.status === 'damaged') damagedPaths.push(slotPath);
-        if (slot.status === 'valid' && slot.sequence > sequence) {
-          ({ sequence, value } = slot);
-          nextPath = getOtherPath(slotPath);
+      // Validation is the slow step of a launch, so the older slot gets it only as a fallback.
+      for (const slot of await readSlots()) {
+        const result = schema.safeParse(slot.data);
+        if (result.success) {
+          sequence = slot.sequence;
+          nextPath = getOtherPath(slot.slotPath);
+          return { value: result.data, hasDamagedFile: damagedPaths.length > 0 };
         }
+        damagedPaths.push(slot.slotPath);
       }
-      return { value, hasDamagedFile: damagedPaths.length > 0 };
+      return { value: null, hasDamagedFile: damagedPaths.length > 0 };
     },
 
     async save(value) {

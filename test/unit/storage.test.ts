@@ -124,6 +124,13 @@ test('corrupt files are reported and kept aside', async () => {
   });
 });
 
+test('a newer slot with an invalid record falls back to the older slot', async () => {
+  const { fileStore } = await openWithNotes('old', 'new');
+  fileStore.files.set(SLOT_B, fileStore.files.get(SLOT_B).replace('2026-07-05', 'invalid'));
+  const storage = await openStorage(fileStore);
+  expect([getNotes(storage), storage.snapshotStore.hasDamagedFile]).toEqual(['old', true]);
+});
+
 test('a file of a newer release stops the launch and is left as it is', async () => {
   const { fileStore } = await openWithNotes('old');
   fileStore.files.set(SLOT_B, '{"schemaVersion":2}');
