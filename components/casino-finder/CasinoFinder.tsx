@@ -31,7 +31,7 @@ export function CasinoFinder({ shipId }: { shipId?: string }): ReactNode {
     <Screen title="Casino finder" subtitle="Works without a connection">
       <SearchField
         label="Search ships"
-        placeholder="Ship, class or “non-smoking”"
+        placeholder="Search by ship or class"
         value={query}
         onChangeText={setQuery}
       />

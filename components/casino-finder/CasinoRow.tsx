@@ -27,7 +27,8 @@ export function CasinoRow({ ship }: { ship: CasinoShip }): ReactNode {
         </Text>
         {ship.casinoNote !== null && (
           <Text variant="detail" color={colors.textMuted}>
-            {ship.casinoNote}
+            {/* A no-break space keeps the number beside "deck". */}
+            {ship.casinoNote.replace('deck ', 'deck\u00a0')}
           </Text>
         )}
       </View>

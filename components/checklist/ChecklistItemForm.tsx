@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
@@ -66,7 +67,7 @@ export function ChecklistItemForm({
         onSubmitEditing={submit}
       />
       <Field label="When">
-        <Row role="radiogroup" aria-label="When" isWrapping style={{ rowGap: 0 }}>
+        <Row role="radiogroup" aria-label="When" isWrapping style={styles.phases}>
           {CHECKLIST_PHASES.map((phase) => (
             <Chip
               key={phase}
@@ -90,3 +91,7 @@ export function ChecklistItemForm({
     </FormScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  phases: { rowGap: 0 },
+});

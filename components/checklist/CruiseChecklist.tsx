@@ -11,7 +11,7 @@ import { useCatalog } from '@/lib/catalog/hooks';
 import { getShipName } from '@/lib/domain/catalog';
 import { buildChecklist } from '@/lib/domain/checklist';
 import { formatTripDay, getCruisePhase } from '@/lib/domain/cruises';
-import { formatDateRange } from '@/lib/domain/dates';
+import { formatDate } from '@/lib/domain/dates';
 import type { Cruise } from '@/lib/domain/records';
 import { useRecords } from '@/lib/records/hooks';
 import { useNow, useToday } from '@/lib/services/time';
@@ -24,7 +24,12 @@ export function CruiseChecklist({ cruise }: { cruise: Cruise }): ReactNode {
   const items = useRecords((records) => records.checklistItems);
   const sections = buildChecklist(cruise, items, useNow());
 
-  const isActive = getCruisePhase(cruise, today) === 'active';
+  const cruisePhase = getCruisePhase(cruise, today);
+  const dateText = {
+    upcoming: `Sails ${formatDate(cruise.sailDate)}`,
+    active: formatTripDay(cruise, today),
+    past: `Ended ${formatDate(cruise.disembarkDate)}`,
+  }[cruisePhase];
   const entries = sections.flatMap((section) => section.entries);
   const doneCount = entries.filter(({ isDone }) => isDone).length;
 
@@ -39,9 +44,7 @@ export function CruiseChecklist({ cruise }: { cruise: Cruise }): ReactNode {
           <View style={styles.titles}>
             <Text variant="heading">{getShipName(ships, cruise.shipId)}</Text>
             <Text variant="detail" color={colors.textOnGradient}>
-              {isActive
-                ? formatTripDay(cruise, today)
-                : formatDateRange(cruise.sailDate, cruise.disembarkDate)}
+              {dateText}
             </Text>
           </View>
           <View accessible role="img" aria-label={`${doneCount} of ${entries.length} items done`}>
@@ -66,7 +69,7 @@ export function CruiseChecklist({ cruise }: { cruise: Cruise }): ReactNode {
           key={section.phase}
           cruiseId={cruise.id}
           section={section}
-          currentLabel={isActive ? 'Now' : 'Up next'}
+          currentLabel={cruisePhase === 'upcoming' ? 'Up next' : 'Now'}
         />
       ))}
     </>

@@ -43,7 +43,7 @@ export function PhaseSection({ cruiseId, section, currentLabel }: PhaseSectionPr
             {PHASE_LABELS[phase]}
           </Text>
           <Text variant="detail" color={isComplete ? colors.success : colors.textSecondary}>
-            {phase === 'nightly' ? `${progress} · clears at 6 AM` : progress}
+            {progress}
           </Text>
         </View>
         {isCurrent && <Badge label={currentLabel} color={colors.accent} />}
@@ -63,11 +63,17 @@ export function PhaseSection({ cruiseId, section, currentLabel }: PhaseSectionPr
           </Text>
         </Touchable>
       </ListGroup>
+      {phase === 'nightly' && (
+        <Text variant="detail" color={colors.textMuted} style={styles.footnote}>
+          These clear at 6 AM each day.
+        </Text>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   section: { gap: spacing.md, marginTop: spacing.sm },
+  footnote: { paddingHorizontal: spacing.xs },
   titles: { flex: 1 },
 });

@@ -26,13 +26,13 @@ const PAGES: PageContent[] = [
   {
     title: 'See your cabins',
     message:
-      'Find the sailings your points unlock, and whether more would change anything. It works at sea, with no account.',
+      'See the sailings your points unlock, and what the next tier changes. It works at sea, with no account.',
     Illustration: SailingsIllustration,
   },
   {
     title: 'Miss no deadline',
     message:
-      'Get a reminder to redeem points on your last full day, and before each certificate expires. Reminders are free.',
+      'Get free reminders to redeem points on your last full day, and to book before a certificate expires.',
     Illustration: RemindersIllustration,
   },
 ];

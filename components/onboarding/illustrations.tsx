@@ -14,7 +14,7 @@ import { colors, spacing } from '@/constants/theme';
 export function PointsIllustration(): ReactNode {
   return (
     <Card isFlush style={styles.pointsCard}>
-      <ShipBackdrop shipClass="Oasis" />
+      <ShipBackdrop shipClass="Oasis" hasShip={false} />
       <ProgressRing fraction={0.6} size={176} strokeWidth={12}>
         <Text variant="display">2,600</Text>
         <Text variant="caption" color={colors.textOnGradient} maxFontSizeMultiplier={1.2}>
@@ -29,45 +29,47 @@ export function PointsIllustration(): ReactNode {
   );
 }
 
+const EXAMPLE_SAILINGS = [
+  {
+    title: '7-night Caribbean',
+    cabinType: 'oceanview',
+    line: '+400 pts → Balcony',
+    icon: 'arrow-up-circle',
+    color: colors.accent,
+  },
+  {
+    title: '4-night Bahamas',
+    cabinType: 'balcony',
+    line: 'Best cabin on this sailing',
+    icon: 'checkmark-circle',
+    color: colors.success,
+  },
+  {
+    title: '7-night Alaska',
+    cabinType: 'interior',
+    line: 'No tier improves this sailing',
+    icon: 'remove-circle',
+    color: colors.textSecondary,
+  },
+] as const;
+
 export function SailingsIllustration(): ReactNode {
   return (
     <View style={styles.stack}>
-      <Card>
-        <Row isSpread isWrapping>
-          <Text variant="bodyStrong">7-night Caribbean</Text>
-          <CabinBadge cabinType="oceanview" />
-        </Row>
-        <Row gap={6}>
-          <Icon name="arrow-up-circle" size={18} color={colors.accent} />
-          <Text variant="label" color={colors.accent}>
-            +400 pts → Balcony
-          </Text>
-        </Row>
-      </Card>
-      <Card>
-        <Row isSpread isWrapping>
-          <Text variant="bodyStrong">4-night Bahamas</Text>
-          <CabinBadge cabinType="balcony" />
-        </Row>
-        <Row gap={6}>
-          <Icon name="checkmark-circle" size={18} color={colors.success} />
-          <Text variant="label" color={colors.success}>
-            Best cabin on this sailing
-          </Text>
-        </Row>
-      </Card>
-      <Card>
-        <Row isSpread isWrapping>
-          <Text variant="bodyStrong">7-night Alaska</Text>
-          <CabinBadge cabinType="interior" />
-        </Row>
-        <Row gap={6}>
-          <Icon name="remove-circle" size={18} />
-          <Text variant="label" color={colors.textSecondary}>
-            No tier improves this sailing
-          </Text>
-        </Row>
-      </Card>
+      {EXAMPLE_SAILINGS.map(({ title, cabinType, line, icon, color }) => (
+        <Card key={title}>
+          <Row isSpread isWrapping>
+            <Text variant="bodyStrong">{title}</Text>
+            <CabinBadge cabinType={cabinType} />
+          </Row>
+          <Row gap={6}>
+            <Icon name={icon} size={18} color={color} />
+            <Text variant="label" color={color}>
+              {line}
+            </Text>
+          </Row>
+        </Card>
+      ))}
     </View>
   );
 }

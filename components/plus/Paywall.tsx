@@ -1,41 +1,46 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useState, type ComponentProps, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { StatusHero } from '@/components/settings/StatusHero';
 import { useOpenUrl } from '@/components/settings/use-open-url';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { IconTile } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { closeScreen } from '@/components/ui/ScreenHeader';
 import { Text } from '@/components/ui/Text';
 import { useShowToast } from '@/components/ui/Toast';
 import { colors, spacing } from '@/constants/theme';
+import { FREE_SAVE_LIMIT } from '@/lib/domain/sailings/saved';
 import { useIsPlus } from '@/lib/records/entitlement';
 import { useServices } from '@/lib/services/services';
 
 import { PlusCard } from './PlusCard';
+import { PlusIllustration } from './PlusIllustration';
 import { PlusOffer } from './PlusOffer';
 import { STORE_NAME } from './store-name';
 import { usePurchase, type PurchaseNotice } from './use-purchase';
 
+/** On a shorter window the price and the benefits need the illustration's space. */
+const MIN_ILLUSTRATED_HEIGHT = 780;
+
 const PITCHES = {
   save: {
-    title: 'Save every sailing you like',
-    message: 'You’ve used your 3 free saves. Plus removes the limit.',
+    title: 'Save them all',
+    message: `The free app keeps ${FREE_SAVE_LIMIT} saved sailings. Plus keeps as many as you like.`,
   },
   share: {
     title: 'Share your search',
     message: 'Send a link that opens with your filters for anyone who has Plus.',
   },
   link: {
-    title: 'Open this shared search',
+    title: 'Open this link',
     message: 'Shared links need Plus. This one opens as soon as you subscribe.',
   },
   general: {
-    title: 'Plan more, together',
-    message: 'Points, certificates, reminders and every filter stay free.',
+    title: 'Plan together',
+    message: 'Plus adds two things. Points, certificates, reminders and every filter stay free.',
   },
 };
 
@@ -67,6 +72,7 @@ const NOTICES: Record<PurchaseNotice, ComponentProps<typeof Banner>> = {
 function Offer({ reason }: { reason: PaywallReason }): ReactNode {
   const { config } = useServices();
   const openUrl = useOpenUrl();
+  const { height } = useWindowDimensions();
   const { price, isLoadingPrice, notice, isBusy, retryPrice, subscribe, restore } = usePurchase();
 
   const footer = (
@@ -97,7 +103,7 @@ function Offer({ reason }: { reason: PaywallReason }): ReactNode {
   return (
     <Screen title="Tidemark Plus" isModal footer={footer}>
       <View style={styles.pitch}>
-        <IconTile name="star" size={64} color={colors.warning} />
+        {height >= MIN_ILLUSTRATED_HEIGHT && !notice && <PlusIllustration />}
         <Text role="heading" variant="title" isCentered>
           {PITCHES[reason].title}
         </Text>
@@ -133,12 +139,18 @@ export function Paywall({ reason }: { reason: PaywallReason }): ReactNode {
   if (!isPlus || hasJustSubscribed) return <Offer reason={reason} />;
   return (
     <Screen title="Tidemark Plus" isModal footer={<Button label="Done" onPress={closeScreen} />}>
+      <StatusHero
+        icon="star"
+        color={colors.warning}
+        title="You have Plus"
+        message="Save as many sailings as you like, and send and open shared links."
+      />
       <PlusCard />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  pitch: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.md },
+  pitch: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
   links: { justifyContent: 'space-evenly', marginVertical: -spacing.xs },
 });

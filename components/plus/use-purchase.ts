@@ -46,7 +46,11 @@ export function usePurchase(): Purchase {
   }
 
   async function purchasePlus(): Promise<PurchaseNotice | null> {
-    return (await billing.purchase()) === 'pending' ? 'pending' : null;
+    const result = await billing.purchase();
+    if (result !== 'purchased') return result === 'pending' ? 'pending' : null;
+    // The entitlement watcher has queued its write; an update that changes nothing waits for it.
+    await storage.preferencesStore.update((preferences) => preferences);
+    return storage.preferencesStore.getState().entitlement.plus ? null : 'failed';
   }
 
   async function restorePlus(): Promise<PurchaseNotice | null> {

@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
 
-import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Icon, type IconName } from '@/components/ui/Icon';
@@ -8,6 +7,7 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
+import { colors } from '@/constants/theme';
 import type { CsvTable } from '@/lib/domain/csv-export';
 import { pickBackup, type BackupReadResult } from '@/lib/records/pick-backup';
 import { useServices } from '@/lib/services/services';
@@ -23,6 +23,17 @@ const CSV_ROWS: { table: CsvTable; title: string; icon: IconName }[] = [
   { table: 'certificates', title: 'Certificates', icon: 'ticket' },
 ];
 
+const INTRODUCTIONS = {
+  export: {
+    title: 'Everything in one file',
+    message: 'Keep a copy somewhere private, or move between iPhone and Android.',
+  },
+  empty: {
+    title: 'Nothing to back up yet',
+    message: 'Coming from another phone? Export a backup there, then import it here.',
+  },
+};
+
 export function BackupScreen(): ReactNode {
   const { sharing } = useServices();
   const { exportBackup, exportCsv } = useExport();
@@ -35,9 +46,6 @@ export function BackupScreen(): ReactNode {
 
   const footer = (
     <>
-      {picked && (
-        <Banner tone="danger" title="Nothing was imported" message={picked.errorMessage} />
-      )}
       {hasRecords && <Button label="Export a backup" icon="share-outline" onPress={exportBackup} />}
       <Button
         label="Import a backup"
@@ -48,20 +56,24 @@ export function BackupScreen(): ReactNode {
     </>
   );
 
+  const hero = picked
+    ? {
+        icon: 'warning' as const,
+        color: colors.danger,
+        title: 'Nothing was imported',
+        message: picked.errorMessage,
+      }
+    : { icon: 'archive' as const, ...INTRODUCTIONS[hasRecords ? 'export' : 'empty'] };
+
+  // The key resets the scroll position, so that an error is in view.
   return (
-    <Screen title="Backup and export" footer={footer}>
-      <StatusHero
-        icon="archive"
-        title={hasRecords ? 'Everything in one file' : 'Nothing to back up yet'}
-        message={
-          hasRecords
-            ? 'Keep a copy somewhere private, or move between iPhone and Android.'
-            : 'Coming from another phone? Export a backup there, then import it here.'
-        }
-      />
-      <Card>
-        <RecordCounts />
-      </Card>
+    <Screen key={hero.title} title="Backup and export" footer={footer}>
+      <StatusHero {...hero} isFilling={!hasRecords} />
+      {hasRecords && (
+        <Card>
+          <RecordCounts />
+        </Card>
+      )}
       {hasRecords && (
         <Section title="Spreadsheets" footnote="CSV files for Excel, Numbers or Google Sheets.">
           <ListGroup>

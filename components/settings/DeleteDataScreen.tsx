@@ -69,7 +69,7 @@ export function DeleteDataScreen(): ReactNode {
         icon="trash"
         color={colors.danger}
         title="Start over"
-        message="Deletes your cruises, points, certificates, checklists and saved sailings, with their reminders."
+        message="Deletes cruises, points, certificates, checklists and saved sailings from all your phones."
       />
       <Card>
         <RecordCounts />
@@ -78,7 +78,7 @@ export function DeleteDataScreen(): ReactNode {
         <ListRow
           icon="phone-portrait"
           iconColor={colors.danger}
-          title="Your other phones clear too"
+          title="Other phones clear too"
           subtitle="It happens at their next sync. Entries that haven’t reached this phone yet are kept."
         />
         <ListRow

@@ -1,11 +1,15 @@
 import type { ReactNode } from 'react';
 
-import { StatStrip } from '@/components/ui/StatStrip';
+import { StatStrip, type Stat } from '@/components/ui/StatStrip';
 import { formatNumber } from '@/lib/domain/format';
 import { useRecords } from '@/lib/records/hooks';
 
 export function useHasRecords(): boolean {
   return useRecords((records) => Object.values(records).some(({ length }) => length > 0));
+}
+
+function toStat(count: number, singular: string): Stat {
+  return { label: count === 1 ? singular : `${singular}s`, value: formatNumber(count) };
 }
 
 /** What this phone holds. */
@@ -14,9 +18,9 @@ export function RecordCounts(): ReactNode {
   return (
     <StatStrip
       stats={[
-        { label: 'Cruises', value: formatNumber(cruises.length) },
-        { label: 'Certificates', value: formatNumber(certificates.length) },
-        { label: 'Saved sailings', value: formatNumber(savedSailings.length) },
+        toStat(cruises.length, 'Cruise'),
+        toStat(certificates.length, 'Certificate'),
+        toStat(savedSailings.length, 'Saved sailing'),
       ]}
     />
   );

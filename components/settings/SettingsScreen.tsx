@@ -65,7 +65,7 @@ export function SettingsScreen(): ReactNode {
           <ListRow
             icon="location"
             title="Casino finder"
-            subtitle="Deck and location on each ship"
+            subtitle="The deck on each ship"
             onPress={() => router.push('/casinos')}
           />
           <CatalogRow />

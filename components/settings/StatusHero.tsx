@@ -10,12 +10,14 @@ interface StatusHeroProps {
   color?: string;
   title: string;
   message: string;
+  /** Centers it in the free space, on a screen that shows nothing else. */
+  isFilling?: boolean;
 }
 
 /** The dominant fact at the top of a settings screen. */
-export function StatusHero({ icon, color, title, message }: StatusHeroProps): ReactNode {
+export function StatusHero({ icon, color, title, message, isFilling }: StatusHeroProps): ReactNode {
   return (
-    <View aria-live="polite" style={styles.hero}>
+    <View aria-live="polite" style={[styles.hero, isFilling && styles.filling]}>
       <IconTile name={icon} size={64} color={color} />
       <View style={styles.text}>
         <Text role="heading" variant="heading" isCentered>
@@ -31,5 +33,6 @@ export function StatusHero({ icon, color, title, message }: StatusHeroProps): Re
 
 const styles = StyleSheet.create({
   hero: { alignItems: 'center', gap: spacing.lg, padding: spacing.sm },
+  filling: { flexGrow: 1, justifyContent: 'center' },
   text: { gap: spacing.xs },
 });

@@ -96,6 +96,16 @@ export const scenarios: Scenario[] = [
     billing: { purchaseResult: 'pending' },
     prepare: pressButton(/^Subscribe for/),
   },
+  {
+    name: 'paywall-failed',
+    path: '/paywall',
+    async prepare(page) {
+      const button = page.getByRole('button', { name: /^Subscribe for/ });
+      await button.waitFor();
+      await page.evaluate(() => (window.standIns.billing.connection = 'unreachable'));
+      await button.click();
+    },
+  },
   { name: 'paywall-nothing-to-restore', path: '/paywall', prepare: pressButton('Restore') },
   { name: 'paywall-subscribed', path: '/paywall', preferences: plus },
 

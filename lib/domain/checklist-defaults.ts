@@ -10,15 +10,15 @@ export const PHASE_LABELS: Record<ChecklistPhase, string> = {
 /** Texts by key. A key is part of a stored record's id, so it must never change. */
 export const DEFAULT_ITEMS: Record<ChecklistPhase, Record<string, string>> = {
   boarding: {
-    refresh: 'Open Sailings while you still have signal, so the chart is on your phone',
+    refresh: 'Open Sailings while you have signal, to get the latest chart',
     host: 'Find the casino host desk and check your player account',
-    'free-play': 'Ask whether any FreePlay is waiting for you',
-    budget: 'Decide your budget for the whole cruise',
+    'free-play': 'Ask if you have any FreePlay',
+    budget: 'Set a budget for the cruise',
   },
   nightly: {
     card: 'Check that your card is in the machine, or the dealer is rating you',
     log: 'Log your balance before you leave the casino',
-    'cash-out': 'Cash out, and take your card with you',
+    'cash-out': 'Cash out and take your card',
   },
   before_last_night: {
     tier: 'Confirm your points and tier with the host',

@@ -52,6 +52,15 @@ describe('the paywall', () => {
     expect(screen.getByText('The purchase didn’t finish')).toBeOnTheScreen();
   });
 
+  test('points to Restore when a purchase cannot be stored', async () => {
+    const { services } = await openPaywall();
+    services.fileStore.isDiskFull = true;
+
+    await press(SUBSCRIBE);
+
+    expect(screen.getByText(/If you were charged, tap Restore/)).toBeOnTheScreen();
+  });
+
   test('shows an error for an unreachable store, and the price after a retry', async () => {
     const { services } = await openPaywall({ connection: 'unreachable' });
     expect(screen.getByText(/^Can’t reach/)).toBeOnTheScreen();
