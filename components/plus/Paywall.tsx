@@ -2,10 +2,10 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useState, type ComponentProps, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { StatusHero } from '@/components/settings/StatusHero';
 import { useOpenUrl } from '@/components/settings/use-open-url';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { closeScreen } from '@/components/ui/ScreenHeader';
@@ -139,7 +139,8 @@ export function Paywall({ reason }: { reason: PaywallReason }): ReactNode {
   if (!isPlus || hasJustSubscribed) return <Offer reason={reason} />;
   return (
     <Screen title="Tidemark Plus" isModal footer={<Button label="Done" onPress={closeScreen} />}>
-      <StatusHero
+      <EmptyState
+        isCompact
         icon="star"
         color={colors.warning}
         title="You have Plus"

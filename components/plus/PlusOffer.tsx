@@ -47,13 +47,13 @@ export function PlusOffer(props: PriceProps): ReactNode {
         icon="heart"
         iconColor={colors.warning}
         title="Unlimited saved sailings"
-        subtitle="Keep and rank all you would take"
+        subtitle="Keep and rank every one"
       />
       <ListRow
         icon="link"
         iconColor={colors.warning}
         title="Shared sailing links"
-        subtitle="Send and open links with filters set"
+        subtitle="Send and open a search"
       />
     </Card>
   );

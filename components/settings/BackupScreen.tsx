@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
@@ -14,7 +15,6 @@ import { useServices } from '@/lib/services/services';
 
 import { ImportSummary } from './ImportSummary';
 import { RecordCounts, useHasRecords } from './RecordCounts';
-import { StatusHero } from './StatusHero';
 import { useExport } from './use-export';
 
 const CSV_ROWS: { table: CsvTable; title: string; icon: IconName }[] = [
@@ -56,7 +56,7 @@ export function BackupScreen(): ReactNode {
     </>
   );
 
-  const hero = picked
+  const status = picked
     ? {
         icon: 'warning' as const,
         color: colors.danger,
@@ -67,8 +67,8 @@ export function BackupScreen(): ReactNode {
 
   // The key resets the scroll position, so that an error is in view.
   return (
-    <Screen key={hero.title} title="Backup and export" footer={footer}>
-      <StatusHero {...hero} isFilling={!hasRecords} />
+    <Screen key={status.title} title="Backup and export" footer={footer}>
+      <EmptyState {...status} isCompact={hasRecords} />
       {hasRecords && (
         <Card>
           <RecordCounts />

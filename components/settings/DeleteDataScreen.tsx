@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
@@ -15,7 +16,6 @@ import { useSyncEngine } from '@/lib/records/sync';
 import { useServices } from '@/lib/services/services';
 
 import { RecordCounts, useHasRecords } from './RecordCounts';
-import { StatusHero } from './StatusHero';
 import { useExport } from './use-export';
 
 export function DeleteDataScreen(): ReactNode {
@@ -65,7 +65,8 @@ export function DeleteDataScreen(): ReactNode {
 
   return (
     <Screen title="Delete all data" footer={footer}>
-      <StatusHero
+      <EmptyState
+        isCompact
         icon="trash"
         color={colors.danger}
         title="Start over"

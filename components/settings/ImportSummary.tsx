@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
 import type { IconName } from '@/components/ui/Icon';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
@@ -16,8 +17,6 @@ import { useAwaitWrite } from '@/lib/records/hooks';
 import type { Backup } from '@/lib/records/pick-backup';
 import { useStorage } from '@/lib/records/storage';
 import { useServices } from '@/lib/services/services';
-
-import { StatusHero } from './StatusHero';
 
 const ROWS: { name: CollectionName; title: string; icon: IconName }[] = [
   { name: 'cruises', title: 'Cruises', icon: 'boat' },
@@ -73,7 +72,8 @@ export function ImportSummary({ backup, onClose }: ImportSummaryProps): ReactNod
 
   return (
     <Screen title="Import a backup" subtitle={subtitle} footer={footer}>
-      <StatusHero
+      <EmptyState
+        isCompact
         icon={hasChanges ? 'download' : 'checkmark-done'}
         color={hasChanges ? colors.accent : colors.success}
         title={hasChanges ? 'Ready to import' : 'Nothing new'}

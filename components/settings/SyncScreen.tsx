@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
@@ -9,7 +10,6 @@ import { Section } from '@/components/ui/Section';
 import { useSyncEngine } from '@/lib/records/sync';
 import { useServices } from '@/lib/services/services';
 
-import { StatusHero } from './StatusHero';
 import { useSyncStatus } from './use-sync-status';
 
 export function SyncScreen(): ReactNode {
@@ -40,7 +40,7 @@ export function SyncScreen(): ReactNode {
 
   return (
     <Screen title="Sync" footer={footer}>
-      <StatusHero icon={icon} color={color} title={title} message={detail} />
+      <EmptyState isCompact icon={icon} color={color} title={title} message={detail} />
       {nextStep !== null && <Banner tone="warning" title="What to do" message={nextStep} />}
       <Section title="How it works" detail={issue ? lastSyncedText : undefined}>
         <ListGroup>

@@ -13,13 +13,22 @@ interface EmptyStateProps {
   /** Names the next step. */
   message: string;
   color?: string;
+  /** Takes only its own height, as the status above other content. */
+  isCompact?: boolean;
   action?: { label: string; icon?: IconName; onPress(): unknown };
 }
 
 /** Fills the free space of a screen that is empty, offline, denied or failed. */
-export function EmptyState({ icon, title, message, color, action }: EmptyStateProps): ReactNode {
+export function EmptyState({
+  icon,
+  title,
+  message,
+  color,
+  isCompact = false,
+  action,
+}: EmptyStateProps): ReactNode {
   return (
-    <View style={styles.container}>
+    <View aria-live="polite" style={[styles.container, isCompact && styles.compact]}>
       <IconTile name={icon} size={64} color={color} />
       <View style={styles.text}>
         <Text role="heading" variant="heading" isCentered>
@@ -42,6 +51,12 @@ const styles = StyleSheet.create({
     gap: spacing.xl,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xxl,
+  },
+  compact: {
+    flexGrow: 0,
+    gap: spacing.lg,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.sm,
   },
   text: { gap: spacing.sm, maxWidth: 340 },
   action: { paddingHorizontal: spacing.xxl },
