@@ -51,7 +51,7 @@ export function CertificatePrompt({ missing }: { missing: MissingCertificate }):
         <View style={ticketStyles.headText}>
           <Text variant="subheading">Add your certificate</Text>
           <Text variant="detail" color={colors.textSecondary}>
-            {formatTier(tier)} on {shipName}. Book by {formatShortDate(expiresOn)}.
+            Book by {formatShortDate(expiresOn)} · {formatTier(tier)} on {shipName}
           </Text>
         </View>
         <Countdown daysLeft={daysLeft} color={color} />

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useOpenRoute } from '@/components/reminders/use-open-route';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
@@ -29,7 +30,7 @@ interface CertificateTicketProps {
 
 function formatDeadline({ status, expiresOn }: CertificateSummary): string | null {
   if (status === 'open') return `Book by ${formatShortDate(expiresOn)}`;
-  return status === 'booked' ? null : `Last day to book: ${formatDate(expiresOn)}`;
+  return status === 'booked' ? null : `Deadline ${formatDate(expiresOn)}`;
 }
 
 export function CertificateTicket({
@@ -37,11 +38,15 @@ export function CertificateTicket({
   isCompact = false,
 }: CertificateTicketProps): ReactNode {
   const { certificate, status, daysLeft, shipName, tier } = summary;
+  const openRoute = useOpenRoute();
   const params = { certificateId: certificate.id };
   const title = formatCertificateTitle(summary);
   const tierText = tier && certificate.value !== null ? formatTier(tier) : null;
-  const shipText = isCompact ? shipName?.replace(' of the Seas', '') : null;
-  const detail = [formatDeadline(summary), shipText].filter(Boolean).join(' · ');
+  const shortShipName = shipName?.replace(' of the Seas', '');
+  const titleNote = isCompact ? tierText : null;
+  const detail = [formatDeadline(summary), isCompact ? shortShipName : tierText]
+    .filter(Boolean)
+    .join(' · ');
   const statusText =
     status === 'open' ? formatDaysLeft(daysLeft) : CERTIFICATE_STATUS_LABELS[status];
   const openForm = (): void => router.push({ pathname: '/certificate-form', params });
@@ -49,7 +54,7 @@ export function CertificateTicket({
   const stub = (
     <>
       {certificate.offerCode === '' ? (
-        <TicketAction label="Add offer code" color={colors.textSecondary} onPress={openForm} />
+        <TicketAction label="Add code" color={colors.textSecondary} onPress={openForm} />
       ) : (
         <CopyAction name="offer code" text={certificate.offerCode} />
       )}
@@ -58,7 +63,7 @@ export function CertificateTicket({
           label="See sailings"
           icon="chevron-forward"
           color={colors.accent}
-          onPress={() => router.navigate({ pathname: '/sailings', params })}
+          onPress={() => openRoute(`/sailings?certificateId=${encodeURIComponent(certificate.id)}`)}
         />
       )}
     </>
@@ -67,7 +72,7 @@ export function CertificateTicket({
   return (
     <Ticket color={getCertificateColor(summary)} stub={stub}>
       <Touchable
-        aria-label={['Edit certificate', title, tierText, detail, statusText]
+        aria-label={['Edit certificate', title, titleNote, detail, statusText]
           .filter(Boolean)
           .join(', ')}
         onPress={openForm}
@@ -76,9 +81,9 @@ export function CertificateTicket({
         <View style={ticketStyles.headText}>
           <Row isWrapping style={styles.titleLine}>
             <Text variant={isCompact ? 'heading' : 'title'}>{title}</Text>
-            {tierText !== null && (
+            {titleNote !== null && (
               <Text variant="label" color={colors.textSecondary}>
-                {tierText}
+                {titleNote}
               </Text>
             )}
             {!isCompact && <Icon name="create-outline" size={18} />}

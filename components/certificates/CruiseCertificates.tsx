@@ -22,11 +22,11 @@ export function CruiseCertificates({ cruiseId }: { cruiseId: string }): ReactNod
       title={summaries.length > 1 ? 'Certificates' : 'Certificate'}
       footnote={summaries.length === 0 && !missing ? EMPTY_FOOTNOTE : undefined}
     >
+      {hasDeadline && <ReminderWarning isCompact />}
       {missing && <CertificatePrompt missing={missing} />}
       {summaries.map((summary) => (
         <CertificateTicket key={summary.certificate.id} summary={summary} />
       ))}
-      {hasDeadline && <ReminderWarning isCompact />}
       {!missing && (
         <Button
           label="Add certificate"

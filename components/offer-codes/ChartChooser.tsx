@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useCruiseSummary } from '@/components/cruises/use-cruise-summary';
 import { PreviewBadge } from '@/components/ui/Badge';
 import { Banner } from '@/components/ui/Banner';
 import { Icon } from '@/components/ui/Icon';
@@ -15,9 +16,9 @@ import { Touchable } from '@/components/ui/Touchable';
 import { colors, spacing } from '@/constants/theme';
 import { useCatalog, useCatalogStatus } from '@/lib/catalog/hooks';
 import { getDefaultChartId } from '@/lib/domain/cruise-chart';
-import type { CruiseSummary } from '@/lib/domain/cruise-summary';
 import { formatMonth } from '@/lib/domain/dates';
 import { groupChartsByMonth, setCruiseChart } from '@/lib/domain/offer-code-changes';
+import type { Cruise } from '@/lib/domain/records';
 
 import { useChangeCruiseChart } from './use-change-cruise-chart';
 
@@ -66,11 +67,11 @@ function NoChartsBanner(): ReactNode {
   );
 }
 
-export function ChartChooser({ summary }: { summary: CruiseSummary }): ReactNode {
-  const { cruise, shipName } = summary;
+export function ChartChooser({ cruise }: { cruise: Cruise }): ReactNode {
+  const { chart, shipName } = useCruiseSummary(cruise);
   const groups = groupChartsByMonth(useCatalog().charts);
   const changeChart = useChangeCruiseChart(cruise);
-  const isChosenChartHeld = summary.chart?.id === cruise.chartId;
+  const isChosenChartHeld = chart?.id === cruise.chartId;
 
   async function chooseChart(chartId: string | null): Promise<void> {
     if (chartId === cruise.chartId || (await changeChart(setCruiseChart(cruise, chartId)))) {

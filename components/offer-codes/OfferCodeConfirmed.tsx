@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Ticket, ticketStyles } from '@/components/certificates/Ticket';
 import { useCruiseCertificates } from '@/components/certificates/use-certificates';
+import { useCruiseSummary } from '@/components/cruises/use-cruise-summary';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { IconTile } from '@/components/ui/Icon';
@@ -12,12 +13,12 @@ import { closeScreen } from '@/components/ui/ScreenHeader';
 import { Text } from '@/components/ui/Text';
 import { colors, spacing } from '@/constants/theme';
 import { parseChartId } from '@/lib/domain/catalog';
-import type { CruiseSummary } from '@/lib/domain/cruise-summary';
 import { formatMonth } from '@/lib/domain/dates';
+import type { Cruise } from '@/lib/domain/records';
 import { formatTier } from '@/lib/domain/tiers';
 
-export function OfferCodeConfirmed({ summary }: { summary: CruiseSummary }): ReactNode {
-  const { cruise, shipName, confirmedTier, chart, expectedChartId } = summary;
+export function OfferCodeConfirmed({ cruise }: { cruise: Cruise }): ReactNode {
+  const { shipName, confirmedTier, chart, expectedChartId } = useCruiseSummary(cruise);
   const certificates = useCruiseCertificates(cruise.id);
   const isOnCertificate = certificates.some(
     ({ certificate }) => certificate.offerCode === cruise.offerCode,

@@ -8,11 +8,11 @@ import { Button } from '@/components/ui/Button';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { TextField } from '@/components/ui/TextField';
 import { useCatalog } from '@/lib/catalog/hooks';
-import { parseChartId } from '@/lib/domain/catalog';
-import type { CruiseSummary } from '@/lib/domain/cruise-summary';
+import { getShipName, parseChartId } from '@/lib/domain/catalog';
 import { formatDate, formatMonth } from '@/lib/domain/dates';
 import { findOfferCode, type OfferCode } from '@/lib/domain/offer-code';
 import { applyOfferCode, hasUnknownTier, isFromOtherMonth } from '@/lib/domain/offer-code-changes';
+import type { Cruise } from '@/lib/domain/records';
 import { useServices } from '@/lib/services/services';
 
 import { OFFER_CODE_INPUT } from './offer-code-input';
@@ -24,14 +24,13 @@ const UNRECOGNIZED_MESSAGE = 'Code not recognized – enter manually';
 type Notice = 'chart_set' | 'unrecognized_scan' | 'unrecognized_text';
 
 interface OfferCodeEntryProps {
-  summary: CruiseSummary;
+  cruise: Cruise;
   /** Called once a full code is saved. */
   onConfirmed(): void;
 }
 
 /** The camera and the manual field, which both lead to the same checks. */
-export function OfferCodeEntry({ summary, onConfirmed }: OfferCodeEntryProps): ReactNode {
-  const { cruise, shipName } = summary;
+export function OfferCodeEntry({ cruise, onConfirmed }: OfferCodeEntryProps): ReactNode {
   const { dialogs, errorReporter } = useServices();
   const catalog = useCatalog();
   const changeChart = useChangeCruiseChart(cruise);
@@ -107,7 +106,7 @@ export function OfferCodeEntry({ summary, onConfirmed }: OfferCodeEntryProps): R
   return (
     <FormScreen
       title="Scan offer code"
-      subtitle={shipName}
+      subtitle={getShipName(catalog.ships, cruise.shipId)}
       submitLabel="Confirm code"
       onSubmit={submitTypedText}
     >

@@ -1,4 +1,3 @@
-import { router, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,8 +13,10 @@ import { useNotificationPermission } from '@/lib/records/notification-permission
 import { useNow, useToday } from '@/lib/services/time';
 
 import { REMINDER_APPEARANCES } from './reminder-kinds';
+import { useOpenRoute } from './use-open-route';
 
 function ReminderRow({ reminder }: { reminder: DatedReminder }): ReactNode {
+  const openRoute = useOpenRoute();
   const hasPassed = reminder.fireAt <= useNow();
   const isBlocked = useNotificationPermission().status !== 'granted';
   const isMuted = hasPassed || isBlocked;
@@ -48,7 +49,7 @@ function ReminderRow({ reminder }: { reminder: DatedReminder }): ReactNode {
       title={reminder.title}
       subtitle={reminder.subject}
       trailing={time}
-      onPress={() => router.navigate(reminder.route as Href)}
+      onPress={() => openRoute(reminder.route)}
     />
   );
 }

@@ -1,10 +1,13 @@
-import { router, type Href } from 'expo-router';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 
 import { useServices } from '@/lib/services/services';
+
+import { useOpenRoute } from './use-open-route';
 
 /** Opens the screen of a pressed notification. Call it in the component that renders the navigator. */
 export function useReminderPresses(): void {
   const { notifier } = useServices();
-  useEffect(() => notifier.onPress((route) => router.navigate(route as Href)), [notifier]);
+  const openRoute = useOpenRoute();
+  const handlePress = useEffectEvent((route: string) => openRoute(route));
+  useEffect(() => notifier.onPress((route) => handlePress(route)), [notifier]);
 }
