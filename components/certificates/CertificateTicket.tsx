@@ -19,7 +19,7 @@ import { formatTier } from '@/lib/domain/tiers';
 
 import { BookingDetails } from './BookingDetails';
 import { getCertificateColor } from './certificate-colors';
-import { CopyAction } from './CopyAction';
+import { CopyCodeAction } from './CopyCodeAction';
 import { Ticket, TicketAction, TicketStatus, ticketStyles } from './Ticket';
 
 interface CertificateTicketProps {
@@ -56,7 +56,7 @@ export function CertificateTicket({
       {certificate.offerCode === '' ? (
         <TicketAction label="Add code" color={colors.textSecondary} onPress={openForm} />
       ) : (
-        <CopyAction name="offer code" text={certificate.offerCode} />
+        <CopyCodeAction offerCode={certificate.offerCode} />
       )}
       {status === 'open' && (
         <TicketAction
