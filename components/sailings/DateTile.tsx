@@ -33,5 +33,5 @@ export function DateTile({
 }
 
 const styles = StyleSheet.create({
-  tile: { width: 56, alignItems: 'center', paddingVertical: spacing.sm, borderRadius: 12 },
+  tile: { width: 56, alignItems: 'center', paddingVertical: spacing.xs, borderRadius: 12 },
 });

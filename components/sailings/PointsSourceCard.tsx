@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { PreviewBadge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
@@ -12,7 +12,6 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors, spacing } from '@/constants/theme';
 import { useCatalog } from '@/lib/catalog/hooks';
-import { formatNumber } from '@/lib/domain/format';
 import type { PointsSource } from '@/lib/domain/sailings/points-source';
 import { formatTier } from '@/lib/domain/tiers';
 
@@ -26,12 +25,12 @@ function getHeadline({ kind, tier, params }: PointsSource): string {
 
 interface PointsSourceCardProps {
   source: PointsSource;
-  lockedCount: number;
+  hasLockedSailings: boolean;
 }
 
 /** Says whose points the list uses, and lets the user change that. */
-export function PointsSourceCard({ source, lockedCount }: PointsSourceCardProps): ReactNode {
-  const ship = useCatalog().ships.find(({ id }) => id === source.shipId);
+export function PointsSourceCard({ source, hasLockedSailings }: PointsSourceCardProps): ReactNode {
+  const ship = useCatalog().ships.find(({ id }) => id === source.cruise?.shipId);
   const isLockedShown = useBrowserState((state) => state.isLockedShown);
   const setBrowserState = useSetBrowserState();
 
@@ -43,23 +42,21 @@ export function PointsSourceCard({ source, lockedCount }: PointsSourceCardProps)
         style={styles.summary}
       >
         <ShipBackdrop shipClass={ship?.class} hasShip={false} />
-        <View style={styles.text}>
-          <Row isWrapping>
+        <Row isSpread>
+          <Row isWrapping style={styles.headline}>
             <Text variant="heading">{getHeadline(source)}</Text>
-            {source.isPreview && <PreviewBadge />}
+            {source.isPreview && <PreviewBadge isOnGradient />}
           </Row>
-          <Text variant="detail" color={colors.textOnGradient}>
-            {source.title}
-            {'\n'}
-            {source.detail}
-          </Text>
-        </View>
         <Row gap={spacing.xxs}>
           <Text variant="label" maxFontSizeMultiplier={1.2}>
             Change
           </Text>
           <Icon name="chevron-forward" size={16} color={colors.text} />
         </Row>
+        </Row>
+        <Text variant="detail" color={colors.textOnGradient}>
+          {source.title} · {source.detail}
+        </Text>
       </Touchable>
       {source.params.tierId && (
         <ListRow
@@ -69,9 +66,9 @@ export function PointsSourceCard({ source, lockedCount }: PointsSourceCardProps)
           onPress={() => router.setParams({ tierId: undefined })}
         />
       )}
-      {lockedCount > 0 && (
+      {hasLockedSailings && (
         <SwitchRow
-          title={`Show ${formatNumber(lockedCount)} not unlocked`}
+          title="Show locked sailings"
           value={isLockedShown}
           onChange={(value) => setBrowserState({ isLockedShown: value })}
         />
@@ -82,12 +79,10 @@ export function PointsSourceCard({ source, lockedCount }: PointsSourceCardProps)
 
 const styles = StyleSheet.create({
   summary: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingVertical: 14,
+    gap: spacing.xxs,
+    paddingVertical: spacing.md,
     paddingLeft: spacing.lg,
     paddingRight: spacing.md,
   },
-  text: { flex: 1, gap: spacing.xxs },
+  headline: { flex: 1, rowGap: spacing.xxs },
 });

@@ -9,6 +9,7 @@ import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors, spacing } from '@/constants/theme';
+import { formatDateRange } from '@/lib/domain/dates';
 import {
   getSourceKey,
   listPointsSources,
@@ -32,6 +33,7 @@ function SourceRow({
   source: PointsSource;
   isSelected: boolean;
 }): ReactNode {
+  const { cruise, tier } = source;
   return (
     <Touchable
       role="radio"
@@ -45,14 +47,14 @@ function SourceRow({
       />
       <View style={styles.text}>
         <Text variant="bodyStrong">{source.title}</Text>
-        <Text variant="detail" color={colors.textSecondary}>
-          {source.detail}
-        </Text>
-        {source.tier && (
-          <Text variant="label" color={colors.success}>
-            {formatTier(source.tier)}
+        {source.kind === 'cruise' && cruise && (
+          <Text variant="detail" color={colors.textSecondary}>
+            {formatDateRange(cruise.sailDate, cruise.disembarkDate)}
           </Text>
         )}
+        <Text variant="detail" color={tier ? colors.success : colors.textSecondary}>
+          {tier ? `${formatTier(tier)} · ${source.detail}` : source.detail}
+        </Text>
       </View>
       {isSelected && <Icon name="checkmark-circle" size={24} color={colors.accent} />}
     </Touchable>

@@ -15,7 +15,7 @@ import { formatCount } from '@/lib/domain/format';
 import { hasDeparted } from '@/lib/domain/sailings/listings';
 import { useToday } from '@/lib/services/time';
 
-import { CalendarFitBadge } from './CalendarFitBadge';
+import { useCalendarBadge } from './use-calendar-badge';
 
 function Fact({ icon, text }: { icon: IconName; text: string }): ReactNode {
   return (
@@ -29,6 +29,7 @@ function Fact({ icon, text }: { icon: IconName; text: string }): ReactNode {
 export function SailingHero({ sailing }: { sailing: Departure }): ReactNode {
   const { ships } = useCatalog();
   const today = useToday();
+  const calendarBadge = useCalendarBadge(sailing);
   const { sailDate, nights } = sailing;
   return (
     <Card style={styles.hero}>
@@ -50,8 +51,8 @@ export function SailingHero({ sailing }: { sailing: Departure }): ReactNode {
         <Fact icon="location" text={sailing.homePort} />
       </View>
       <Row isWrapping>
-        {hasDeparted(sailing, today) && <Badge label="Departed" color={colors.textOnGradient} />}
-        <CalendarFitBadge departure={sailing} />
+        {hasDeparted(sailing, today) && <Badge label="Departed" isOnGradient />}
+        {calendarBadge && <Badge {...calendarBadge} isOnGradient />}
       </Row>
     </Card>
   );

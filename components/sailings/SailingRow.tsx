@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type PressableProps } from 'react-native';
 
-import { Badge, CabinBadge, PreviewBadge } from '@/components/ui/Badge';
+import { Badge, PreviewBadge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { colors, sizes, spacing } from '@/constants/theme';
+import { cabinColors, colors, sizes, spacing } from '@/constants/theme';
 import { useCatalog } from '@/lib/catalog/hooks';
 import { CABIN_LABELS, formatGuests } from '@/lib/domain/cabins';
 import { getShipName, type Departure } from '@/lib/domain/catalog';
@@ -15,8 +15,8 @@ import { getPortCity } from '@/lib/domain/sailings/filter-set';
 import { formatRewardLine, type Reward } from '@/lib/domain/sailings/listings';
 import { formatPassedTierOffer } from '@/lib/domain/sailings/upgrade-notes';
 
-import { CalendarFitBadge } from './CalendarFitBadge';
 import { DateTile } from './DateTile';
+import { useCalendarBadge } from './use-calendar-badge';
 
 interface SailingRowProps extends Pick<
   PressableProps,
@@ -34,40 +34,34 @@ interface SailingRowProps extends Pick<
   children?: ReactNode;
 }
 
-function RewardLines({ reward }: { reward: Reward }): ReactNode {
+function RewardStrip({ reward }: { reward: Reward }): ReactNode {
+  const { access, offer, passedTier } = reward;
   const line = formatRewardLine(reward);
-  const isUpgrade = reward.access !== 'no_tier' && reward.upgradeLine?.kind === 'upgrade';
+  const isUpgrade = access !== 'no_tier' && reward.upgradeLine?.kind === 'upgrade';
+  const isLocked = access === 'locked';
   return (
-    <>
-      {line !== null && (
-        <Text
-          variant={isUpgrade ? 'label' : 'detail'}
-          color={isUpgrade ? colors.accent : colors.textSecondary}
-        >
-          {line}
-        </Text>
-      )}
-      {reward.passedTier && (
+    <View style={styles.reward}>
+      <Row isSpread isWrapping gap={6}>
+        <Badge
+          label={`${CABIN_LABELS[offer.cabinType]} · ${formatGuests(offer.guestCount)}`}
+          icon={isLocked ? 'lock-closed' : undefined}
+          color={isLocked ? colors.textSecondary : cabinColors[offer.cabinType]}
+        />
+        {line !== null && (
+          <Text
+            variant={isUpgrade ? 'label' : 'caption'}
+            color={isUpgrade ? colors.accent : colors.textSecondary}
+          >
+            {line}
+          </Text>
+        )}
+      </Row>
+      {passedTier && (
         <Text variant="detail" color={colors.success}>
-          {formatPassedTierOffer(reward.passedTier)}
+          {formatPassedTierOffer(passedTier)}
         </Text>
       )}
-    </>
-  );
-}
-
-function RewardCabin({ reward: { access, offer } }: { reward: Reward }): ReactNode {
-  return (
-    <Row gap={6} isWrapping>
-      {access === 'locked' ? (
-        <Badge icon="lock-closed" label={CABIN_LABELS[offer.cabinType]} />
-      ) : (
-        <CabinBadge cabinType={offer.cabinType} />
-      )}
-      <Text variant="detail" color={colors.textSecondary}>
-        {formatGuests(offer.guestCount)}
-      </Text>
-    </Row>
+    </View>
   );
 }
 
@@ -81,36 +75,40 @@ export function SailingRow({
   ...accessibility
 }: SailingRowProps): ReactNode {
   const { ships } = useCatalog();
+  const calendarBadge = useCalendarBadge(sailing);
   const content = (
     <>
-      <DateTile date={sailing.sailDate} shipClass={sailing.shipClass} />
-      <View style={styles.details}>
-        <View style={accessory ? styles.besideAccessory : null}>
-          <Text variant="bodyStrong">{getShipName(ships, sailing.shipId)}</Text>
-          <Text variant="detail" color={colors.textSecondary}>
-            {formatCount(sailing.nights, 'night')} · {sailing.region} from{' '}
-            {getPortCity(sailing.homePort)}
+      <View style={[styles.departure, accessory ? styles.besideAccessory : null]}>
+        <DateTile date={sailing.sailDate} shipClass={sailing.shipClass} />
+        <View style={styles.details}>
+          <Text variant="subheading">{getShipName(ships, sailing.shipId)}</Text>
+          <Text variant="detail">
+            {formatCount(sailing.nights, 'night')} · {sailing.region}
           </Text>
+          <Text variant="detail" color={colors.textSecondary}>
+            From {getPortCity(sailing.homePort)}
+          </Text>
+          {(isPreview || calendarBadge) && (
+            <Row gap={6} isWrapping style={styles.badges}>
+              {isPreview && <PreviewBadge />}
+              {calendarBadge && <Badge {...calendarBadge} />}
+            </Row>
+          )}
         </View>
-        <Row gap={6} isWrapping>
-          {reward && <RewardCabin reward={reward} />}
-          {isPreview && <PreviewBadge />}
-          <CalendarFitBadge departure={sailing} />
-        </Row>
-        {reward && <RewardLines reward={reward} />}
-        {children}
       </View>
+      {reward && <RewardStrip reward={reward} />}
+      {children ? <View style={styles.reward}>{children}</View> : null}
     </>
   );
 
   return (
     <Card isFlush>
       {onPress ? (
-        <Touchable onPress={onPress} style={styles.row} {...accessibility}>
+        <Touchable onPress={onPress} {...accessibility}>
           {content}
         </Touchable>
       ) : (
-        <View accessible style={styles.row} {...accessibility}>
+        <View accessible {...accessibility}>
           {content}
         </View>
       )}
@@ -120,8 +118,21 @@ export function SailingRow({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md, padding: spacing.md },
-  details: { flex: 1, gap: 6 },
-  besideAccessory: { paddingRight: sizes.touchTarget - spacing.md },
+  departure: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: spacing.md,
+    padding: spacing.md,
+  },
+  besideAccessory: { paddingRight: sizes.touchTarget },
+  details: { flex: 1, gap: spacing.xxs },
+  badges: { marginTop: spacing.xs },
+  reward: {
+    gap: 6,
+    marginHorizontal: spacing.md,
+    paddingVertical: 10,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
   accessory: { position: 'absolute', top: spacing.xxs, right: spacing.xxs },
 });

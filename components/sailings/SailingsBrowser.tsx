@@ -74,7 +74,7 @@ export function SailingsBrowser({ source }: { source: PointsSource }): ReactNode
           <>
             <LinkNotices />
             {(source.chart || source.kind !== 'chart') && (
-              <PointsSourceCard source={source} lockedCount={lockedCount} />
+              <PointsSourceCard source={source} hasLockedSailings={lockedCount > 0} />
             )}
             <CatalogCaption source={source} />
             {listings.length > 0 && (

@@ -1,13 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { getSailingHref } from '@/components/sailings/hrefs';
+import { NoteLine } from '@/components/sailings/NoteLine';
 import { SailingRow } from '@/components/sailings/SailingRow';
-import { Badge } from '@/components/ui/Badge';
 import { IconButton } from '@/components/ui/IconButton';
-import { Row } from '@/components/ui/Row';
-import { Text } from '@/components/ui/Text';
 import { colors } from '@/constants/theme';
 import { useCatalog, type ChartSailings } from '@/lib/catalog/hooks';
 import { deleteRecord } from '@/lib/domain/changes';
@@ -108,20 +105,12 @@ export function SavedRow({
         moves.find((move) => move.name === nativeEvent.actionName)?.onPress?.()
       }
     >
-      {isDeparted && (
-        <Row style={styles.status}>
-          <Badge icon="time-outline" label="Departed" />
-        </Row>
-      )}
-      {!isDeparted && !sailing && (
-        <Text variant="detail" color={colors.textMuted} style={styles.status}>
-          {describeMissingReward(source, chartSailings)}
-        </Text>
+      {!sailing && (
+        <NoteLine
+          icon={isDeparted ? 'time-outline' : 'document-text-outline'}
+          text={isDeparted ? 'Departed' : describeMissingReward(source, chartSailings)}
+        />
       )}
     </SailingRow>
   );
 }
-
-const styles = StyleSheet.create({
-  status: { marginTop: -6 },
-});

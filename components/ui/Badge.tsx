@@ -11,12 +11,19 @@ interface BadgeProps {
   label: string;
   color?: string;
   icon?: IconName;
+  /** Darkens the fill, because a tint leaves too little contrast on a gradient. */
+  isOnGradient?: boolean;
 }
 
 /** Stretches in a column, so place it in a `Row`. */
-export function Badge({ label, color = colors.textSecondary, icon }: BadgeProps): ReactNode {
+export function Badge({
+  label,
+  color = colors.textSecondary,
+  icon,
+  isOnGradient,
+}: BadgeProps): ReactNode {
   return (
-    <View style={[styles.badge, getTint(color)]}>
+    <View style={[styles.badge, getTint(color), isOnGradient && styles.onGradient]}>
       {icon && <Icon name={icon} size={13} color={color} />}
       <Text variant="caption" color={color}>
         {label}
@@ -29,8 +36,8 @@ export function CabinBadge({ cabinType }: { cabinType: CabinType }): ReactNode {
   return <Badge label={CABIN_LABELS[cabinType]} color={cabinColors[cabinType]} />;
 }
 
-export function PreviewBadge(): ReactNode {
-  return <Badge label="Preview" color={colors.warning} />;
+export function PreviewBadge({ isOnGradient }: Pick<BadgeProps, 'isOnGradient'>): ReactNode {
+  return <Badge label="Preview" color={colors.warning} isOnGradient={isOnGradient} />;
 }
 
 const styles = StyleSheet.create({
@@ -44,4 +51,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     borderWidth: 1,
   },
+  onGradient: { backgroundColor: colors.scrim },
 });

@@ -95,7 +95,7 @@ describe('list', () => {
   test('the switch adds locked sailings with the points they need', async () => {
     await renderSailings();
 
-    fireEvent(screen.getByLabelText('Show 1 not unlocked'), 'valueChange', true);
+    fireEvent(screen.getByLabelText('Show locked sailings'), 'valueChange', true);
     await flushUpdates();
 
     expect(getSailingRow('Icon')).toHaveTextContent(/\+3,900 pts → Interior/);

@@ -5,9 +5,9 @@ import {
   type CertificateSummary,
 } from '../certificates';
 import { findNewestChart, resolveChart, type ChartResolution } from '../cruise-chart';
-import { summarizeCruise } from '../cruise-summary';
+import { summarizeCruise, type CruiseSummary } from '../cruise-summary';
 import { getCruisePhase, groupCruises } from '../cruises';
-import { formatDateRange, formatMonth, formatShortDate, type CalendarDate } from '../dates';
+import { formatMonth, formatShortDate, type CalendarDate } from '../dates';
 import { formatNumber } from '../format';
 import type { Cruise, Records } from '../records';
 import { findTier } from '../tiers';
@@ -30,7 +30,8 @@ export interface PointsSource extends ChartResolution, Standing {
   params: PointsParams;
   title: string;
   detail: string;
-  shipId: string | null;
+  /** The cruise on which the points are earned. */
+  cruise: Cruise | null;
   tier: Tier | null;
 }
 
@@ -42,8 +43,8 @@ export interface SourceContext {
 
 // Most cruises are 6 nights or longer, so series C comes first when there is no cruise.
 const SERIES_DETAILS: Record<string, string> = {
-  C: 'Earned on cruises of 6 nights or more',
-  A: 'Earned on cruises of up to 5 nights',
+  C: '6+ night cruises',
+  A: 'Cruises up to 5 nights',
 };
 
 /** `July 2026 chart C` */
@@ -57,19 +58,21 @@ function pickResolution(resolution: ChartResolution): ChartResolution {
   return { expectedChartId, chart, isPreview, tiers };
 }
 
+function describePoints({ balance, effectivePoints, phase }: CruiseSummary): string {
+  if (effectivePoints > balance) return 'Confirmed tier';
+  return phase === 'upcoming' && balance === 0 ? 'Upcoming' : `${formatNumber(balance)} pts`;
+}
+
 function createCruiseSource(cruise: Cruise, context: SourceContext): PointsSource {
   const { records, catalog, today } = context;
   const summary = summarizeCruise(cruise, records.pointEntries, catalog, today);
-  const dates = formatDateRange(cruise.sailDate, cruise.disembarkDate);
-  const isConfirmedHigher = summary.effectivePoints > summary.balance;
-  const points = isConfirmedHigher ? 'Confirmed tier' : `${formatNumber(summary.balance)} pts`;
   return {
     ...pickResolution(summary),
     kind: 'cruise',
     params: { cruiseId: cruise.id },
     title: summary.shipName,
-    detail: `${points} · ${dates}`,
-    shipId: cruise.shipId,
+    detail: describePoints(summary),
+    cruise,
     tier: summary.effectiveTier,
     points: summary.effectivePoints,
     canEarn: summary.phase !== 'past',
@@ -85,7 +88,7 @@ function createCertificateSource(summary: CertificateSummary, today: CalendarDat
     params: { certificateId: certificate.id },
     title: `Certificate ${certificate.offerCode}`.trim(),
     detail: summary.status === 'open' ? deadline : `This certificate is ${summary.status}`,
-    shipId: cruise?.shipId ?? null,
+    cruise,
     tier,
     points: tier?.minPoints ?? 0,
     canEarn: cruise !== null && getCruisePhase(cruise, today) !== 'past',
@@ -99,7 +102,7 @@ function createChartSource(chart: Chart | undefined, catalog: CatalogSummary): P
     params: { chartId: chart?.id },
     title: chart ? formatChartName(chart.id) : 'No cruise',
     detail: SERIES_DETAILS[chart?.series ?? ''] ?? 'Every tier',
-    shipId: null,
+    cruise: null,
     tier: null,
     points: 0,
     canEarn: true,

@@ -1,9 +1,6 @@
-import type { ReactNode } from 'react';
-
-import { Badge } from '@/components/ui/Badge';
 import { colors } from '@/constants/theme';
 import type { Departure } from '@/lib/domain/catalog';
-import { getCalendarFit } from '@/lib/domain/sailings/calendar-fit';
+import { getCalendarFit, type CalendarFit } from '@/lib/domain/sailings/calendar-fit';
 import { useRecords } from '@/lib/records/hooks';
 
 const BADGES = {
@@ -12,9 +9,9 @@ const BADGES = {
   back_to_back: { label: 'Back-to-back', icon: 'link', color: colors.success },
 } as const;
 
-/** Renders nothing for a departure that is unrelated to the user's cruises. */
-export function CalendarFitBadge({ departure }: { departure: Departure }): ReactNode {
+/** Returns the props of a `Badge`, or null for a departure unrelated to the user's cruises. */
+export function useCalendarBadge(departure: Departure): (typeof BADGES)[CalendarFit] | null {
   const cruises = useRecords((records) => records.cruises);
   const fit = getCalendarFit(departure, cruises);
-  return fit && <Badge {...BADGES[fit]} />;
+  return fit && BADGES[fit];
 }
