@@ -10,7 +10,6 @@ import { useCatalog } from '@/lib/catalog/hooks';
 import {
   clearFilter,
   describeFilter,
-  EMPTY_FILTERS,
   FILTER_LABELS,
   listActiveFilterKeys,
   type FilterKey,
@@ -67,7 +66,6 @@ function ActiveFilterChip({ filterKey, params }: ActiveFilterChipProps): ReactNo
 
 export function ActiveFilters({ params }: { params: PointsParams }): ReactNode {
   const activeKeys = listActiveFilterKeys(useFilters());
-  const setBrowserState = useSetBrowserState();
   const maxHeight = useWindowDimensions().height * MAX_HEIGHT_FRACTION;
   // The search field shows the query.
   const chipKeys = activeKeys.filter((key) => key !== 'query');
@@ -83,16 +81,6 @@ export function ActiveFilters({ params }: { params: PointsParams }): ReactNode {
       {chipKeys.map((key) => (
         <ActiveFilterChip key={key} filterKey={key} params={params} />
       ))}
-      {activeKeys.length > 1 && (
-        <Touchable
-          onPress={() => setBrowserState({ filters: EMPTY_FILTERS })}
-          style={styles.clearAll}
-        >
-          <Text variant="label" color={colors.textSecondary} maxFontSizeMultiplier={1.4}>
-            Clear all
-          </Text>
-        </Touchable>
-      )}
     </ScrollView>
   );
 }
@@ -121,10 +109,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     marginLeft: -6,
-  },
-  clearAll: {
-    minHeight: sizes.touchTarget,
-    justifyContent: 'center',
-    paddingHorizontal: spacing.xs,
   },
 });

@@ -14,18 +14,25 @@ import {
 } from '@/lib/domain/sailings/points-source';
 import { useServices } from '@/lib/services/services';
 
+interface CatalogCaptionProps {
+  source: PointsSource;
+  /** Leaves out the routine facts and keeps the warnings. */
+  isCompact: boolean;
+}
+
 /** Names the chart in use, and says how current it is. */
-export function CatalogCaption({ source }: { source: PointsSource }): ReactNode {
+export function CatalogCaption({ source, isCompact }: CatalogCaptionProps): ReactNode {
   const { catalogLabel } = useServices().config;
   const { fetchedAt, hasFailed } = useCatalogStatus();
   if (!source.chart || fetchedAt === null) return null;
 
   const fetchedOn = toCalendarDate(fetchedAt);
   const facts = [
-    source.kind !== 'chart' && formatChartName(source.chart.id),
-    !hasFailed && `Updated ${formatShortDate(fetchedOn)}`,
+    !isCompact && source.kind !== 'chart' && formatChartName(source.chart.id),
+    !isCompact && !hasFailed && `Updated ${formatShortDate(fetchedOn)}`,
     catalogLabel,
   ].filter(Boolean);
+  if (facts.length === 0 && !source.isPreview && !hasFailed) return null;
 
   return (
     <View style={styles.caption}>
@@ -43,7 +50,7 @@ export function CatalogCaption({ source }: { source: PointsSource }): ReactNode 
         <Row aria-live="polite">
           <Icon name="cloud-offline-outline" size={18} />
           <Text variant="detail" color={colors.textSecondary}>
-            Offline. Showing sailings from {formatDate(fetchedOn)}. Pull down to try again.
+            Offline. Last updated {formatDate(fetchedOn)}. Pull down to try again.
           </Text>
         </Row>
       )}

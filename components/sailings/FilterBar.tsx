@@ -6,8 +6,10 @@ import { Chip } from '@/components/ui/Chip';
 import { SearchField } from '@/components/ui/SearchField';
 import { sizes, spacing } from '@/constants/theme';
 import {
+  EMPTY_FILTERS,
   FILTER_LABELS,
   isFilterActive,
+  listActiveFilterKeys,
   MAX_QUERY_LENGTH,
   OPTION_FILTER_KEYS,
 } from '@/lib/domain/sailings/filter-set';
@@ -25,6 +27,7 @@ export function FilterBar({ params }: { params: PointsParams }): ReactNode {
   const setBrowserState = useSetBrowserState();
   const receiveLink = useReceiveLink();
   const pasteLink = usePasteLink();
+  const activeCount = listActiveFilterKeys(filters).length;
 
   function handleSearch(text: string): void {
     if (parseSharedLink(text).status !== 'not_a_link') return receiveLink(text);
@@ -42,11 +45,20 @@ export function FilterBar({ params }: { params: PointsParams }): ReactNode {
         />
       </View>
       <ScrollView
+        // Remounting returns the row to its start, where Clear all is.
+        key={activeCount}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.chips}
       >
+        {activeCount > 1 && (
+          <Chip
+            label="Clear all"
+            icon="close"
+            onPress={() => setBrowserState({ filters: EMPTY_FILTERS })}
+          />
+        )}
         {OPTION_FILTER_KEYS.filter((key) => !isFilterActive(filters, key)).map((key) => (
           <Chip
             key={key}

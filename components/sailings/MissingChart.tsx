@@ -32,7 +32,7 @@ export function MissingChart({ source, isLoading }: MissingChartProps): ReactNod
   const retry = { label: 'Try again', icon: 'refresh', onPress: refresh } as const;
 
   if (isLoading) {
-    return <SailingSkeletons heights={[116, 116, 116, 116, 116]} />;
+    return <SailingSkeletons heights={[136, 136, 136, 136]} />;
   }
   if (fetchedAt === null || source.chart) {
     return (

@@ -27,7 +27,7 @@ export function OptionRow({ option, groupLabel, onPress }: OptionRowProps): Reac
       style={styles.row}
     >
       <Icon
-        name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+        name={isSelected ? 'checkbox' : 'square-outline'}
         size={24}
         color={isSelected ? colors.accent : colors.textMuted}
       />

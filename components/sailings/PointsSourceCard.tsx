@@ -1,16 +1,16 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { PreviewBadge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
-import { ListRow, SwitchRow } from '@/components/ui/ListRow';
+import { LabelledSwitch, SwitchRow } from '@/components/ui/ListRow';
 import { Row } from '@/components/ui/Row';
 import { ShipBackdrop } from '@/components/ui/ShipBackdrop';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { colors, spacing } from '@/constants/theme';
+import { colors, getTint, sizes, spacing } from '@/constants/theme';
 import { useCatalog } from '@/lib/catalog/hooks';
 import type { PointsSource } from '@/lib/domain/sailings/points-source';
 import { formatTier } from '@/lib/domain/tiers';
@@ -18,71 +18,110 @@ import { formatTier } from '@/lib/domain/tiers';
 import { useBrowserState, useSetBrowserState } from './browser-store';
 import { getPointsSourceHref } from './hrefs';
 
-function getHeadline({ kind, tier, params }: PointsSource): string {
-  if (params.tierId) return `Exploring the ${formatTier(tier)}`;
-  return kind === 'chart' ? 'Every tier' : formatTier(tier);
+function ExploringBar(): ReactNode {
+  return (
+    <Touchable onPress={() => router.setParams({ tierId: undefined })} style={styles.exploring}>
+      <Text variant="detail">Exploring</Text>
+      <Row gap={6} style={styles.shrinking}>
+        <Icon name="arrow-undo" size={16} color={colors.accent} />
+        <Text variant="label" color={colors.accent}>
+          Back to my points
+        </Text>
+      </Row>
+    </Touchable>
+  );
 }
 
 interface PointsSourceCardProps {
   source: PointsSource;
   hasLockedSailings: boolean;
+  /** Takes one line, so that filtered results start higher on the screen. */
+  isCompact: boolean;
 }
 
 /** Says whose points the list uses, and lets the user change that. */
-export function PointsSourceCard({ source, hasLockedSailings }: PointsSourceCardProps): ReactNode {
+export function PointsSourceCard({
+  source,
+  hasLockedSailings,
+  isCompact,
+}: PointsSourceCardProps): ReactNode {
   const ship = useCatalog().ships.find(({ id }) => id === source.cruise?.shipId);
-  const isLockedShown = useBrowserState((state) => state.isLockedShown);
   const setBrowserState = useSetBrowserState();
+  const lockedSwitch = {
+    title: 'Show locked sailings',
+    value: useBrowserState((state) => state.isLockedShown),
+    onChange: (isLockedShown: boolean) => setBrowserState({ isLockedShown }),
+  };
+  const headline = source.kind === 'chart' && !source.tier ? 'Every tier' : formatTier(source.tier);
+  const description = `${source.title} · ${source.detail}`;
 
   return (
     <Card isFlush>
-      <Touchable
-        accessibilityHint="Changes whose points the sailings use"
-        onPress={() => router.push(getPointsSourceHref(source.params))}
-        style={styles.summary}
-      >
+      <Row gap={0}>
         <ShipBackdrop shipClass={ship?.class} hasShip={false} />
-        <Row isSpread>
-          <Row isWrapping style={styles.headline}>
-            <Text variant="heading">{getHeadline(source)}</Text>
-            {source.isPreview && <PreviewBadge isOnGradient />}
+        <Touchable
+          aria-label={`Whose points: ${headline}, ${description}`}
+          onPress={() => router.push(getPointsSourceHref(source.params))}
+          style={styles.summary}
+        >
+          <Row isSpread={!isCompact} gap={spacing.xxs}>
+            <Row isWrapping style={styles.shrinking}>
+              <Text variant={isCompact ? 'subheading' : 'heading'}>{headline}</Text>
+              {source.isPreview && !isCompact && <PreviewBadge isOnGradient />}
+            </Row>
+            <Row gap={spacing.xxs}>
+              {!isCompact && (
+                <Text variant="label" maxFontSizeMultiplier={1.2}>
+                  Change
+                </Text>
+              )}
+              <Icon name="chevron-forward" size={16} color={colors.text} />
+            </Row>
           </Row>
-        <Row gap={spacing.xxs}>
-          <Text variant="label" maxFontSizeMultiplier={1.2}>
-            Change
-          </Text>
-          <Icon name="chevron-forward" size={16} color={colors.text} />
-        </Row>
-        </Row>
-        <Text variant="detail" color={colors.textOnGradient}>
-          {source.title} · {source.detail}
-        </Text>
-      </Touchable>
-      {source.params.tierId && (
-        <ListRow
-          title="Back to my points"
-          titleColor={colors.accent}
-          trailing={<Icon name="arrow-undo" color={colors.accent} />}
-          onPress={() => router.setParams({ tierId: undefined })}
-        />
-      )}
-      {hasLockedSailings && (
-        <SwitchRow
-          title="Show locked sailings"
-          value={isLockedShown}
-          onChange={(value) => setBrowserState({ isLockedShown: value })}
-        />
-      )}
+          {!isCompact && (
+            <Text variant="detail" color={colors.textOnGradient}>
+              {description}
+            </Text>
+          )}
+        </Touchable>
+        {isCompact && hasLockedSailings && (
+          <View style={styles.compactSwitch}>
+            <Text aria-hidden variant="detail" maxFontSizeMultiplier={1.2}>
+              Locked too
+            </Text>
+            <LabelledSwitch {...lockedSwitch} />
+          </View>
+        )}
+      </Row>
+      {source.params.tierId && <ExploringBar />}
+      {!isCompact && hasLockedSailings && <SwitchRow {...lockedSwitch} />}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   summary: {
+    flex: 1,
     gap: spacing.xxs,
     paddingVertical: spacing.md,
     paddingLeft: spacing.lg,
     paddingRight: spacing.md,
   },
-  headline: { flex: 1, rowGap: spacing.xxs },
+  shrinking: { flexShrink: 1 },
+  compactSwitch: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingRight: spacing.md,
+  },
+  exploring: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: spacing.lg,
+    ...getTint(colors.accent),
+  },
 });

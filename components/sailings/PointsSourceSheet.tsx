@@ -2,8 +2,10 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { PreviewBadge } from '@/components/ui/Badge';
 import { Icon, IconTile } from '@/components/ui/Icon';
 import { ListGroup } from '@/components/ui/ListGroup';
+import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
@@ -46,7 +48,10 @@ function SourceRow({
         color={isSelected ? colors.accent : colors.textSecondary}
       />
       <View style={styles.text}>
-        <Text variant="bodyStrong">{source.title}</Text>
+        <Row isWrapping gap={spacing.xs} style={styles.title}>
+          <Text variant="bodyStrong">{source.title}</Text>
+          {source.isPreview && <PreviewBadge />}
+        </Row>
         {source.kind === 'cruise' && cruise && (
           <Text variant="detail" color={colors.textSecondary}>
             {formatDateRange(cruise.sailDate, cruise.disembarkDate)}
@@ -99,5 +104,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
+  title: { columnGap: spacing.sm },
   text: { flex: 1, gap: 1 },
 });

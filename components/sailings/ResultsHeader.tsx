@@ -46,7 +46,7 @@ export function ResultsHeader({ count, sortKey, sortKeys }: ResultsHeaderProps):
         </Touchable>
       </Row>
       {isSortOpen && (
-        <Row role="radiogroup" aria-label="Sort by" isWrapping style={styles.options}>
+        <Row role="radiogroup" aria-label="Sort by" isWrapping gap={0} style={styles.options}>
           {sortKeys.map((key) => (
             <Chip
               key={key}
@@ -70,5 +70,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
   },
-  options: { rowGap: 0, paddingBottom: spacing.sm },
+  options: { columnGap: spacing.sm, paddingBottom: spacing.sm },
 });

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
-import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { cabinColors, colors, spacing } from '@/constants/theme';
 import { CABIN_LABELS, formatGuests } from '@/lib/domain/cabins';
@@ -24,12 +23,10 @@ function ShownCabin({ reward }: { reward: Reward }): ReactNode {
   const isUnlocked = access === 'unlocked';
   return (
     <>
-      <Row isWrapping style={styles.cabin}>
-        <Text variant={isUnlocked ? 'title' : 'heading'} color={cabinColors[offer.cabinType]}>
-          {isUnlocked ? CABIN_LABELS[offer.cabinType] : formatLowestOffer(reward)}
-        </Text>
-        <Text variant="bodyStrong">{formatOfferTerms(offer)}</Text>
-      </Row>
+      <Text variant={isUnlocked ? 'title' : 'heading'} color={cabinColors[offer.cabinType]}>
+        {isUnlocked ? CABIN_LABELS[offer.cabinType] : formatLowestOffer(reward)}
+      </Text>
+      <Text variant="bodyStrong">{formatOfferTerms(offer)}</Text>
       {bonuses !== null && (
         <Text variant="detail" color={colors.textSecondary}>
           {bonuses}, with a next-cruise deposit made on board
@@ -71,5 +68,4 @@ export function RewardCard({ sailing, reward, standing, source }: RewardCardProp
 
 const styles = StyleSheet.create({
   summary: { gap: spacing.xs, padding: spacing.lg },
-  cabin: { alignItems: 'baseline', columnGap: spacing.md, rowGap: 0 },
 });

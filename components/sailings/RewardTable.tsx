@@ -8,8 +8,9 @@ import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { colors, spacing, withOpacity } from '@/constants/theme';
 import { formatGuests } from '@/lib/domain/cabins';
-import type { Offer, Sailing, Tier } from '@/lib/domain/catalog';
+import type { Sailing, Tier } from '@/lib/domain/catalog';
 import { formatNumber } from '@/lib/domain/format';
+import { listChartRows, type ChartRow } from '@/lib/domain/sailings/chart-rows';
 import type { Standing } from '@/lib/domain/sailings/listings';
 import { formatBonuses, getUpgradeLine } from '@/lib/domain/sailings/upgrade';
 import { getTierProgress } from '@/lib/domain/tiers';
@@ -19,14 +20,12 @@ interface Marker {
   color: string;
 }
 
-interface TierRowProps {
-  tier: Tier;
-  offer: Offer | null;
+interface TierRowProps extends ChartRow {
   marker: Marker | null;
 }
 
-function TierRow({ tier, offer, marker }: TierRowProps): ReactNode {
-  const bonuses = offer && formatBonuses({ tier, offer });
+function TierRow({ tier, lastTier, offer, marker }: TierRowProps): ReactNode {
+  const bonuses = offer && formatBonuses({ tier, offer }, 'credit');
   const details = [offer?.isGuarantee && 'Guarantee', bonuses && `${bonuses}*`].filter(Boolean);
   return (
     <View
@@ -43,6 +42,11 @@ function TierRow({ tier, offer, marker }: TierRowProps): ReactNode {
         >
           {formatNumber(tier.minPoints)}
         </Text>
+        {lastTier !== tier && (
+          <Text variant="caption" color={colors.textMuted} maxFontSizeMultiplier={1.3}>
+            to {formatNumber(lastTier.minPoints)}
+          </Text>
+        )}
         {marker && (
           <Text variant="caption" color={marker.color} maxFontSizeMultiplier={1.3}>
             {marker.label}
@@ -84,7 +88,7 @@ export function RewardTable({ sailing, standing, isExploring }: RewardTableProps
   const ownTier = getTierProgress(tiers, points).tier;
   const line = getUpgradeLine(sailing.offers, tiers, points);
   const upgradeTier = ownTier && canEarn && line.kind === 'upgrade' ? line.tier : null;
-  const rows = tiers.map((tier, index) => ({ tier, offer: sailing.offers[index] ?? null }));
+  const rows = listChartRows(sailing.offers, tiers, ownTier);
   const hasBonuses = rows.some(({ tier, offer }) => offer && formatBonuses({ tier, offer }));
 
   function getMarker(tier: Tier): Marker | null {

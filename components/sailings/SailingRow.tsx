@@ -8,11 +8,10 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { cabinColors, colors, sizes, spacing } from '@/constants/theme';
 import { useCatalog } from '@/lib/catalog/hooks';
-import { CABIN_LABELS, formatGuests } from '@/lib/domain/cabins';
 import { getShipName, type Departure } from '@/lib/domain/catalog';
 import { formatCount } from '@/lib/domain/format';
 import { getPortCity } from '@/lib/domain/sailings/filter-set';
-import { formatRewardLine, type Reward } from '@/lib/domain/sailings/listings';
+import { describeReward, type Reward } from '@/lib/domain/sailings/listings';
 import { formatPassedTierOffer } from '@/lib/domain/sailings/upgrade-notes';
 
 import { DateTile } from './DateTile';
@@ -32,27 +31,28 @@ interface SailingRowProps extends Pick<
   accessory?: ReactNode;
   /** Text below the reward. It is part of the row's button, so it holds no control. */
   children?: ReactNode;
+  /** Controls at the bottom of the card, outside the row's button. */
+  footer?: ReactNode;
 }
 
 function RewardStrip({ reward }: { reward: Reward }): ReactNode {
   const { access, offer, passedTier } = reward;
-  const line = formatRewardLine(reward);
-  const isUpgrade = access !== 'no_tier' && reward.upgradeLine?.kind === 'upgrade';
+  const { cabinText, detail, isUpgrade } = describeReward(reward);
   const isLocked = access === 'locked';
   return (
     <View style={styles.reward}>
       <Row isSpread isWrapping gap={6}>
         <Badge
-          label={`${CABIN_LABELS[offer.cabinType]} · ${formatGuests(offer.guestCount)}`}
+          label={cabinText}
           icon={isLocked ? 'lock-closed' : undefined}
           color={isLocked ? colors.textSecondary : cabinColors[offer.cabinType]}
         />
-        {line !== null && (
+        {detail !== null && (
           <Text
             variant={isUpgrade ? 'label' : 'caption'}
             color={isUpgrade ? colors.accent : colors.textSecondary}
           >
-            {line}
+            {detail}
           </Text>
         )}
       </Row>
@@ -72,28 +72,29 @@ export function SailingRow({
   onPress,
   accessory,
   children,
+  footer,
   ...accessibility
 }: SailingRowProps): ReactNode {
   const { ships } = useCatalog();
   const calendarBadge = useCalendarBadge(sailing);
   const content = (
     <>
-      <View style={[styles.departure, accessory ? styles.besideAccessory : null]}>
+      <View style={styles.departure}>
         <DateTile date={sailing.sailDate} shipClass={sailing.shipClass} />
         <View style={styles.details}>
-          <Text variant="subheading">{getShipName(ships, sailing.shipId)}</Text>
+          <Text variant="bodyStrong" style={accessory ? styles.besideAccessory : null}>
+            {getShipName(ships, sailing.shipId)}
+          </Text>
           <Text variant="detail">
             {formatCount(sailing.nights, 'night')} · {sailing.region}
           </Text>
-          <Text variant="detail" color={colors.textSecondary}>
-            From {getPortCity(sailing.homePort)}
-          </Text>
-          {(isPreview || calendarBadge) && (
-            <Row gap={6} isWrapping style={styles.badges}>
-              {isPreview && <PreviewBadge />}
-              {calendarBadge && <Badge {...calendarBadge} />}
-            </Row>
-          )}
+          <Row isWrapping gap={spacing.xs} style={styles.port}>
+            <Text variant="detail" color={colors.textSecondary}>
+              From {getPortCity(sailing.homePort)}
+            </Text>
+            {isPreview && <PreviewBadge />}
+            {calendarBadge && <Badge {...calendarBadge} />}
+          </Row>
         </View>
       </View>
       {reward && <RewardStrip reward={reward} />}
@@ -112,6 +113,7 @@ export function SailingRow({
           {content}
         </View>
       )}
+      {footer}
       <View style={styles.accessory}>{accessory}</View>
     </Card>
   );
@@ -124,9 +126,9 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     padding: spacing.md,
   },
-  besideAccessory: { paddingRight: sizes.touchTarget },
+  besideAccessory: { paddingRight: sizes.touchTarget - spacing.lg },
   details: { flex: 1, gap: spacing.xxs },
-  badges: { marginTop: spacing.xs },
+  port: { columnGap: spacing.sm },
   reward: {
     gap: 6,
     marginHorizontal: spacing.md,

@@ -35,10 +35,12 @@ export function SailingsBrowser({ source }: { source: PointsSource }): ReactNode
   const sortKeys = listSortKeys(source);
   const sortKey = sortKeys.includes(chosenSortKey) ? chosenSortKey : 'date';
   const listings = sortListings(selectMatches(index, filters), sortKey);
+  const activeKeys = listActiveFilterKeys(filters);
+  const isFiltered = activeKeys.length > 0;
   const isReady = chartSailings.status === 'ready';
 
   function handleShare(): void {
-    const labels = listActiveFilterKeys(filters).map((key) => describeFilter(filters, key, ships));
+    const labels = activeKeys.map((key) => describeFilter(filters, key, ships));
     void shareFilters(filters, `Sailings: ${labels.join(' · ') || 'all'}`);
   }
 
@@ -74,9 +76,13 @@ export function SailingsBrowser({ source }: { source: PointsSource }): ReactNode
           <>
             <LinkNotices />
             {(source.chart || source.kind !== 'chart') && (
-              <PointsSourceCard source={source} hasLockedSailings={lockedCount > 0} />
+              <PointsSourceCard
+                source={source}
+                hasLockedSailings={lockedCount > 0}
+                isCompact={isFiltered}
+              />
             )}
-            <CatalogCaption source={source} />
+            <CatalogCaption source={source} isCompact={isFiltered} />
             {listings.length > 0 && (
               <ResultsHeader count={listings.length} sortKey={sortKey} sortKeys={sortKeys} />
             )}

@@ -42,7 +42,7 @@ export function FreeLimitBanner({ saves }: BannerProps): ReactNode {
   return (
     <Banner
       tone="warning"
-      icon="sparkles"
+      icon="star"
       title={
         isOverLimit
           ? 'Your saved sailings all stay'

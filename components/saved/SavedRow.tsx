@@ -1,11 +1,14 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { getSailingHref } from '@/components/sailings/hrefs';
 import { NoteLine } from '@/components/sailings/NoteLine';
 import { SailingRow } from '@/components/sailings/SailingRow';
+import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
-import { colors } from '@/constants/theme';
+import { Row } from '@/components/ui/Row';
+import { colors, spacing } from '@/constants/theme';
 import { useCatalog, type ChartSailings } from '@/lib/catalog/hooks';
 import { deleteRecord } from '@/lib/domain/changes';
 import type { SavedSailing } from '@/lib/domain/records';
@@ -20,7 +23,7 @@ interface SavedRowProps {
   save: SavedSailing;
   source: PointsSource;
   chartSailings: ChartSailings;
-  /** Shows move buttons in place of the remove button. */
+  /** Shows the move buttons. */
   isReordering: boolean;
   /** Absent for the first row. */
   onMoveUp?(): void;
@@ -70,17 +73,22 @@ export function SavedRow({
     if (isConfirmed) await saveChanges(deleteRecord('savedSailings', save.id));
   }
 
-  const moveButtons = moves.map(
-    ({ label, icon, onPress }) =>
-      onPress && (
-        <IconButton
+  const moveBar = (
+    <Row style={styles.moveBar}>
+      {moves.map(({ label, icon, onPress }) => (
+        <Button
           key={label}
+          variant="secondary"
+          isCompact
           icon={icon}
-          label={`${label} ${name}`}
-          color={colors.accent}
-          onPress={onPress}
+          label={label}
+          accessibilityLabel={`${label} ${name}`}
+          isDisabled={!onPress}
+          onPress={() => onPress?.()}
+          style={styles.moveButton}
         />
-      ),
+      ))}
+    </Row>
   );
   const removeButton = (
     <IconButton
@@ -96,7 +104,8 @@ export function SavedRow({
       sailing={sailing ?? departure}
       reward={sailing && getReward(sailing.offers, source)}
       isPreview={sailing !== null && source.isPreview}
-      accessory={isReordering ? moveButtons : removeButton}
+      accessory={removeButton}
+      footer={isReordering && moveBar}
       onPress={sailing ? () => router.push(getSailingHref(sailing.id, source.params)) : undefined}
       accessibilityActions={moves
         .filter(({ onPress }) => onPress)
@@ -114,3 +123,8 @@ export function SavedRow({
     </SailingRow>
   );
 }
+
+const styles = StyleSheet.create({
+  moveBar: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
+  moveButton: { flex: 1 },
+});

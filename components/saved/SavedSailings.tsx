@@ -42,7 +42,11 @@ export function SavedSailings({ source }: { source: PointsSource }): ReactNode {
     <ScreenFrame>
       <ScreenHeader
         title="Saved sailings"
-        subtitle={source.tier ? `${formatTier(source.tier)} · ${source.title}` : undefined}
+        subtitle={
+          source.tier && saves.length > 0
+            ? `${formatTier(source.tier)} · ${source.title}`
+            : undefined
+        }
         actions={
           canReorder && (
             <IconButton
@@ -65,7 +69,7 @@ export function SavedSailings({ source }: { source: PointsSource }): ReactNode {
           <EmptyState
             icon="heart-outline"
             title="No saved sailings"
-            message="Tap the heart on a sailing you would take. Here you can watch its cabin change as you log points."
+            message="Tap the heart on a sailing you would take. It stays here with its cabin at your current points."
             action={{
               label: 'Browse sailings',
               onPress: () => router.dismissTo(getSailingsHref(source.params)),

@@ -60,20 +60,29 @@ interface SwitchRowProps extends RowContentProps {
   onChange(value: boolean): void;
 }
 
+/** A switch without a row. `title` is read by screen readers. */
+export function LabelledSwitch({
+  title,
+  value,
+  onChange,
+}: Pick<SwitchRowProps, 'title' | 'value' | 'onChange'>): ReactNode {
+  return (
+    <Switch
+      accessibilityLabel={title}
+      value={value}
+      onValueChange={onChange}
+      trackColor={{ false: colors.borderStrong, true: colors.accent }}
+      ios_backgroundColor={colors.borderStrong}
+      thumbColor={colors.text}
+    />
+  );
+}
+
 export function SwitchRow({ value, onChange, ...content }: SwitchRowProps): ReactNode {
   return (
     <ListRow
       {...content}
-      trailing={
-        <Switch
-          accessibilityLabel={content.title}
-          value={value}
-          onValueChange={onChange}
-          trackColor={{ false: colors.borderStrong, true: colors.accent }}
-          ios_backgroundColor={colors.borderStrong}
-          thumbColor={colors.text}
-        />
-      }
+      trailing={<LabelledSwitch title={content.title} value={value} onChange={onChange} />}
     />
   );
 }

@@ -90,7 +90,7 @@ export const scenarios: Scenario[] = [
   { name: 'sailings-link-ignored', ...LINKED, path: getLinkPath('region=Alaska&ship=titanic') },
   {
     name: 'sailings-link-waiting',
-    records: RECORDS,
+    records: { ...RECORDS, pointEntries: [buildPointEntry({ balance: 450 })] },
     path: getLinkPath('region=Alaska'),
     prepare: pressButton('Close'),
   },
@@ -126,7 +126,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'sailing-preview',
     records: DRAFT_RECORDS,
-    path: '/sailings/2608C:independence:2027-03-17',
+    path: '/sailings/2608C:star:2027-01-12',
   },
   {
     name: 'sailing-cruise-ended',

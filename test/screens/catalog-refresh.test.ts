@@ -36,7 +36,7 @@ test('a failed refresh keeps the old sailings and shows their date', async () =>
   await app.relaunch('/sailings');
 
   expect(listShownShips()).toEqual(['Oasis']);
-  expect(screen.getByText(/Showing sailings from Jul 8, 2026/)).toBeOnTheScreen();
+  expect(screen.getByText(/Last updated Jul 8, 2026/)).toBeOnTheScreen();
 });
 
 test('pulling down shows the revised chart', async () => {

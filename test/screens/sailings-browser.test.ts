@@ -139,7 +139,7 @@ describe('whose points', () => {
       records: { ...RECORDS_AT_2600, certificates: [certificate] },
     });
 
-    await press(/Change$/);
+    await press(/^Whose points/);
     await press(/^Certificate 2607C03/, 'radio');
 
     expect(screen.getByText('6,500 tier')).toBeOnTheScreen();
@@ -148,7 +148,7 @@ describe('whose points', () => {
 
   test('an explored tier is named, and one tap leaves it', async () => {
     await renderSailings({ path: '/sailings?cruiseId=cruise-1&tierId=08' });
-    expect(screen.getByText('Exploring the 800 tier')).toBeOnTheScreen();
+    expect(screen.getByText('800 tier')).toBeOnTheScreen();
     expect(listShownShips()).toEqual(['Voyager', 'Oasis']);
 
     await press('Back to my points');

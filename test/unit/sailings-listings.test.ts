@@ -1,4 +1,5 @@
 import { getCalendarFit } from '@/lib/domain/sailings/calendar-fit';
+import { listChartRows } from '@/lib/domain/sailings/chart-rows';
 import { createListings } from '@/lib/domain/sailings/listings';
 import { insertMonthHeaders, sortListings } from '@/lib/domain/sailings/sorting';
 import { buildCruise, buildTiers } from '@/test/support/builders';
@@ -102,4 +103,17 @@ describe('calendar fit with a cruise on Wonder from November 8 to 15', () => {
   ])('7 nights on %s from %s is %s', (shipId, sailDate, expectedFit) => {
     expect(getCalendarFit({ shipId, sailDate, nights: 7 }, cruises)).toBe(expectedFit);
   });
+});
+
+test('the chart table joins tiers that list nothing, except the user’s own', () => {
+  const tiers = buildTiers();
+  const { offers } = buildSailing({ offers: [null, null, null, 'suite'] });
+
+  const rows = listChartRows(offers, tiers, tiers[2]);
+
+  expect(rows.map(({ tier, lastTier }) => [tier.minPoints, lastTier.minPoints])).toEqual([
+    [800, 2500],
+    [4000, 4000],
+    [6500, 6500],
+  ]);
 });

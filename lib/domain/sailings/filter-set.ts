@@ -111,6 +111,13 @@ function describeNights({ nightsMin, nightsMax }: FilterSet): string {
   return nightsMin === nightsMax ? maxText : `${nightsMin}–${maxText}`;
 }
 
+/** `Miami` and `Nov 2026` for `Miami, Florida` and `November 2026`. */
+function shortenLabel(key: ListFilterKey, label: string): string {
+  if (key === 'homePort') return getPortCity(label);
+  if (key === 'month') return `${label.slice(0, 3)} ${label.slice(-4)}`;
+  return label;
+}
+
 /** Describes an active filter in a few words: `Alaska`, `Alaska +2` or `3–5 nights`. */
 export function describeFilter(filters: FilterSet, key: FilterKey, ships: readonly Ship[]): string {
   if (key === 'nights') return describeNights(filters);
@@ -118,6 +125,6 @@ export function describeFilter(filters: FilterSet, key: FilterKey, ships: readon
   if (key === 'query') return `“${filters.query.trim()}”`;
 
   const [value = '', ...otherValues] = filters[key];
-  const label = key === 'homePort' ? getPortCity(value) : formatFilterValue(key, value, ships);
+  const label = shortenLabel(key, formatFilterValue(key, value, ships));
   return otherValues.length > 0 ? `${label} +${otherValues.length}` : label;
 }

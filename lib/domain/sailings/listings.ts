@@ -1,3 +1,4 @@
+import { CABIN_LABELS, formatGuests } from '../cabins';
 import type { Offer, Sailing, Tier } from '../catalog';
 import type { CalendarDate } from '../dates';
 import { getTierIndex } from '../tiers';
@@ -89,11 +90,27 @@ export function createListings(
   return listings;
 }
 
-/** The line under a row's cabin, or null when the cabin is all there is to say. */
-export function formatRewardLine(reward: Reward): string | null {
-  const { access, upgradeLine } = reward;
-  if (access === 'no_tier') return formatLowestOffer(reward);
-  if (access === 'unlocked') return upgradeLine && formatUpgradeLine(upgradeLine);
-  const isExplained = upgradeLine?.kind === 'upgrade' || upgradeLine?.kind === 'not_offered';
-  return isExplained ? formatUpgradeLine(upgradeLine) : formatLowestOffer(reward);
+export interface RewardText {
+  cabinText: string;
+  detail: string | null;
+  isUpgrade: boolean;
+}
+
+/**
+ * The two texts of a list row: `Interior · 2 guests` with the upgrade line, or, where that line
+ * would not say what the cabin takes, `Interior from 800 pts` with the guests.
+ */
+export function describeReward(reward: Reward): RewardText {
+  const { access, offer, upgradeLine } = reward;
+  const guests = formatGuests(offer.guestCount);
+  const isUpgrade = upgradeLine?.kind === 'upgrade';
+  const explainsLock = isUpgrade || upgradeLine?.kind === 'not_offered';
+  if (access === 'no_tier' || (access === 'locked' && !explainsLock)) {
+    return { cabinText: formatLowestOffer(reward), detail: guests, isUpgrade: false };
+  }
+  return {
+    cabinText: `${CABIN_LABELS[offer.cabinType]} · ${guests}`,
+    detail: upgradeLine && formatUpgradeLine(upgradeLine),
+    isUpgrade,
+  };
 }

@@ -4,7 +4,7 @@ import {
   summarizeCertificate,
   type CertificateSummary,
 } from '../certificates';
-import { findNewestChart, resolveChart, type ChartResolution } from '../cruise-chart';
+import { resolveChart, type ChartResolution } from '../cruise-chart';
 import { summarizeCruise, type CruiseSummary } from '../cruise-summary';
 import { getCruisePhase, groupCruises } from '../cruises';
 import { formatMonth, formatShortDate, type CalendarDate } from '../dates';
@@ -41,10 +41,9 @@ export interface SourceContext {
   today: CalendarDate;
 }
 
-// Most cruises are 6 nights or longer, so series C comes first when there is no cruise.
 const SERIES_DETAILS: Record<string, string> = {
-  C: '6+ night cruises',
-  A: 'Cruises up to 5 nights',
+  C: 'Earned on 6+ nights',
+  A: 'Earned on up to 5 nights',
 };
 
 /** `July 2026 chart C` */
@@ -109,12 +108,16 @@ function createChartSource(chart: Chart | undefined, catalog: CatalogSummary): P
   };
 }
 
-function listNewestCharts({ charts }: CatalogSummary): Chart[] {
-  const allSeries = new Set([
-    ...Object.keys(SERIES_DETAILS),
-    ...charts.map(({ series }) => series),
-  ]);
-  return [...allSeries].flatMap((series) => findNewestChart(charts, series) ?? []);
+/** Final charts before drafts, then newest first, then series C first, which most cruises earn. */
+function listHeldCharts({ charts }: CatalogSummary): Chart[] {
+  return charts
+    .filter((chart) => chart.hasSailings)
+    .sort(
+      (a, b) =>
+        Number(b.isFinal) - Number(a.isFinal) ||
+        b.month.localeCompare(a.month) ||
+        Number(b.series === 'C') - Number(a.series === 'C'),
+    );
 }
 
 function findSource(params: PointsParams, context: SourceContext): PointsSource | null {
@@ -140,7 +143,7 @@ function getDefaultSource(context: SourceContext): PointsSource {
   const [certificate] = listOpenCertificates(records, catalog, today);
   if (certificate) return createCertificateSource(certificate, today);
   if (upcoming[0]) return createCruiseSource(upcoming[0], context);
-  return createChartSource(listNewestCharts(catalog)[0], catalog);
+  return createChartSource(listHeldCharts(catalog)[0], catalog);
 }
 
 /** An id that no longer exists, such as a deleted cruise's, gives the default source. */
@@ -161,7 +164,7 @@ export function listPointsSources(context: SourceContext): PointsSource[] {
     ...[...active, ...upcoming].map((cruise) => createCruiseSource(cruise, context)),
     ...past.map((cruise) => createCruiseSource(cruise, context)).filter(({ chart }) => chart),
     ...certificates.map((summary) => createCertificateSource(summary, today)),
-    ...listNewestCharts(catalog).map((chart) => createChartSource(chart, catalog)),
+    ...listHeldCharts(catalog).map((chart) => createChartSource(chart, catalog)),
   ];
 }
 

@@ -97,10 +97,13 @@ export function formatLowestOffer({ tier, offer }: TierOffer): string {
 }
 
 /** `$250 FreePlay + $50 onboard credit`, or null when the offer has neither. */
-export function formatBonuses({ tier, offer }: TierOffer): string | null {
+export function formatBonuses(
+  { tier, offer }: TierOffer,
+  creditLabel = 'onboard credit',
+): string | null {
   const bonuses = [
     tier.freePlayUsd && `${formatUsd(tier.freePlayUsd)} FreePlay`,
-    offer.onboardCreditUsd && `${formatUsd(offer.onboardCreditUsd)} onboard credit`,
+    offer.onboardCreditUsd && `${formatUsd(offer.onboardCreditUsd)} ${creditLabel}`,
   ];
   return bonuses.filter(Boolean).join(' + ') || null;
 }
