@@ -15,6 +15,7 @@ describe('timeline', () => {
     });
 
     await press('Skip');
+    await press('Not now');
 
     expect(screen.getByText('Add your first cruise.')).toBeOnTheScreen();
     expect(Object.values(await app.readRecords()).flat()).toEqual([]);

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { getDepartureId, type Departure } from '@/lib/domain/catalog';
@@ -111,7 +111,7 @@ describe('next tier', () => {
   test('the filters of the Sailings tab can be applied', async () => {
     await renderApp({ path: '/sailings', catalog, records: buildRecords() });
     await typeText('Search sailings', 'icon');
-    router.push(path);
+    act(() => router.push(path));
     await flushUpdates();
 
     fireEvent(screen.getByLabelText('Use my filters'), 'valueChange', true);
