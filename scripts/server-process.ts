@@ -8,7 +8,7 @@ export const FLASK_ARGUMENTS = ['-m', 'flask', '--app', 'tidemark'];
 
 export const DEVELOPMENT_ENVIRONMENT = {
   ...process.env,
-  DATABASE_URL: process.env.DATABASE_URL || 'postgresql://localhost/tidemark',
+  DATABASE_URL: process.env.DATABASE_URL || 'postgresql://postgres@127.0.0.1:5432/tidemark',
 };
 
 /** Runs the server's Python, and exits with its status if it fails. */

@@ -6,7 +6,7 @@ import { expect } from '@playwright/test';
 
 import { FLASK_ARGUMENTS, PYTHON } from '@/scripts/server-process';
 
-const TEST_DATABASE_URL = process.env.TEST_DATABASE_URL || 'postgresql://localhost/tidemark_test';
+const TEST_DATABASE_URL = process.env.TEST_DATABASE_URL || 'postgresql://postgres@127.0.0.1:5432/tidemark_test';
 
 interface CatalogServerOptions {
   /** Appended to the test database's name, so that each server has its own. */
@@ -30,7 +30,7 @@ export async function startCatalogServer(options: CatalogServerOptions) {
   const env = { ...process.env, DATABASE_URL: databaseUrl.href };
 
   const prepareCommand = ['dev/sample_flyers/prepare_database.py', '--reset'];
-  execFileSync(PYTHON, [...prepareCommand, ...options.prepareArguments], { env });
+  execFileSync(PYTHON, [...prepareCommand, ...options.prepareArguments], { env, stdio: 'pipe' });
   if (options.importArguments) {
     execFileSync(PYTHON, [...FLASK_ARGUMENTS, 'catalog', 'import', ...options.importArguments], {
       env,
