@@ -4,7 +4,9 @@ import { openApp } from '../support/app';
 import { addCruise, findText, logPoints, pressButton } from './steps';
 
 for (const network of ['online', 'stale'] as const) {
-  test(`from a fresh install to a booked certificate, with network=${network}`, async ({ page }) => {
+  test(`from a fresh install to a booked certificate, with network=${network}`, async ({
+    page,
+  }) => {
     const listReminderKinds = () =>
       page.evaluate(() => window.standIns.notifier.getPending().map(({ kind }) => kind));
     await openApp(page, {
@@ -21,7 +23,7 @@ for (const network of ['online', 'stale'] as const) {
     await pressButton(page, 'Add certificate');
     await page.getByRole('textbox', { name: /^Value/ }).fill('$1,200');
     await page.getByRole('textbox', { name: 'Offer code' }).fill('2607c05');
-    await pressButton(page, 'Save');
+    await pressButton(page, 'Save certificate');
     await expect(findText(page, /^Book by Aug 11/)).toBeVisible();
     await expect.poll(listReminderKinds).toContain('cert_10d');
 

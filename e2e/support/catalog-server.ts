@@ -6,7 +6,8 @@ import { expect } from '@playwright/test';
 
 import { FLASK_ARGUMENTS, PYTHON } from '@/scripts/server-process';
 
-const TEST_DATABASE_URL = process.env.TEST_DATABASE_URL || 'postgresql://postgres@127.0.0.1:5432/tidemark_test';
+const TEST_DATABASE_URL =
+  process.env.TEST_DATABASE_URL || 'postgresql://postgres@127.0.0.1:5432/tidemark_test';
 
 interface CatalogServerOptions {
   /** Appended to the test database's name, so that each server has its own. */
@@ -34,6 +35,7 @@ export async function startCatalogServer(options: CatalogServerOptions) {
   if (options.importArguments) {
     execFileSync(PYTHON, [...FLASK_ARGUMENTS, 'catalog', 'import', ...options.importArguments], {
       env,
+      stdio: 'pipe',
     });
   }
 
