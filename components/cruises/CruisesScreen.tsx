@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { CasinoYearCard } from '@/components/casino-year/CasinoYearCard';
 import { DetachedCertificates } from '@/components/certificates/DetachedCertificates';
 import { PinnedCertificates } from '@/components/certificates/PinnedCertificates';
+import { DamagedFileBanner } from '@/components/settings/DamagedFileBanner';
 import { IconButton } from '@/components/ui/IconButton';
 import { screenStyles, TabScreen, useTabBarPadding } from '@/components/ui/Screen';
 import { TabHeader } from '@/components/ui/ScreenHeader';
@@ -19,7 +20,6 @@ import { useToday } from '@/lib/services/time';
 
 import { ActiveCruiseCard } from './ActiveCruiseCard';
 import { CruiseCard } from './CruiseCard';
-import { DamagedDataBanner } from './DamagedDataBanner';
 import { FirstCruisePrompt } from './FirstCruisePrompt';
 
 type TimelineItem =
@@ -74,7 +74,7 @@ export function CruisesScreen(): ReactNode {
   );
   const pinned = (
     <>
-      <DamagedDataBanner />
+      <DamagedFileBanner />
       <PinnedCertificates />
     </>
   );

@@ -20,8 +20,8 @@ export function BookingActions({ sailing }: { sailing: Sailing }): ReactNode {
           key={certificate.id}
           icon="ticket"
           iconColor={colors.success}
-          title={`Book it with certificate ${certificate.offerCode}`.trim()}
-          subtitle={formatCabinOffer(offer)}
+          title="Book it"
+          subtitle={`${formatCabinOffer(offer)}, with certificate ${certificate.offerCode}`.trim()}
           onPress={() =>
             router.push({
               pathname: '/book',

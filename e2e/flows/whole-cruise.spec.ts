@@ -29,8 +29,12 @@ for (const network of ['online', 'stale'] as const) {
 
     await pressButton(page, /^Sailings at the next tier/);
     await pressButton(page, /^Upgraded/);
-    await pressButton(page, /nights ·/);
-    await pressButton(page, /^Book it with certificate 2607C05/);
+    await page
+      .getByRole('button', { name: /nights ·/ })
+      .filter({ hasNotText: 'Overlaps' })
+      .first()
+      .click();
+    await pressButton(page, /^Book it.*certificate 2607C05/);
     await page.getByLabel('Reservation number').fill('4471902');
     await pressButton(page, 'Mark as booked');
 

@@ -65,7 +65,7 @@ describe('timeline', () => {
   test('a damaged file is reported', async () => {
     await renderApp({ records, files: { 'records/records.b.json': '{"schemaVer' } });
 
-    expect(screen.getByText('A saved file couldn’t be read')).toBeOnTheScreen();
+    expect(screen.getByText('Check your latest entries')).toBeOnTheScreen();
   });
 });
 

@@ -9,7 +9,7 @@ function getBalconyProgress(offers: OfferInput[], tiers = buildTiers()) {
 test('a goal counts the points to the lowest tier with its cabin', () => {
   expect(getBalconyProgress(['interior', 'interior', 'balcony', 'balcony'])).toEqual({
     isReached: false,
-    text: '1,400 points to go · 2 guests at the 4,000 tier',
+    text: '1,400 points to go · 2 guests',
     passedTierNote: null,
   });
 });

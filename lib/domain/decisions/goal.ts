@@ -3,7 +3,7 @@ import type { Offer, Sailing, Tier } from '../catalog';
 import { formatCount } from '../format';
 import { findOfferAbove, hasMissingFlyerAbove } from '../sailings/upgrade';
 import { findPassedTierOffer, formatPassedTierOffer } from '../sailings/upgrade-notes';
-import { formatTier, getTierIndex } from '../tiers';
+import { getTierIndex } from '../tiers';
 
 export interface GoalProgress {
   isReached: boolean;
@@ -35,7 +35,7 @@ export function getGoalProgress(
     if (target) {
       const pointsNeeded = formatCount(target.tier.minPoints - points, 'point');
       const guests = formatGuests(target.offer.guestCount);
-      return `${pointsNeeded} to go · ${guests} at the ${formatTier(target.tier)}`;
+      return `${pointsNeeded} to go · ${guests}`;
     }
     return hasMissingFlyerAbove(tiers, tierIndex)
       ? 'Not in the lists so far'
