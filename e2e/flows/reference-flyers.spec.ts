@@ -20,7 +20,9 @@ test.beforeAll(async () => {
 
 test.afterAll(() => server.stop());
 
-test('on the real July 2026 flyers, 2,600 points are 3,900 short of a Balcony', async ({ page }) => {
+test('on the real July 2026 flyers, 2,600 points are 3,900 short of a Balcony', async ({
+  page,
+}) => {
   await openApp(page, { path: '/', apiUrl: server.apiUrl });
   await addCruise(page, 'Wonder of the Seas', '2026-07-05');
   await logPoints(page, '2600');

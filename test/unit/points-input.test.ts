@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { formatNumber } from '@/lib/domain/format';
 import { parsePoints } from '@/lib/domain/points-input';
