@@ -4,13 +4,15 @@ import { Platform } from 'react-native';
 import type { FileStore } from '@/lib/services/file-store';
 import { requireCloudDriveModule } from '@/modules/cloud-sync';
 
+import { decodeFile } from './decode-file';
+
 // Android has the same rule in plugins/backup-rules/.
 const BACKED_UP_PREFIX = 'records/';
 
 export const fileStore: FileStore = {
   async readText(path) {
     const file = new File(Paths.document, path);
-    return file.exists ? file.text() : null;
+    return file.exists ? decodeFile(file) : null;
   },
 
   async writeText(path, text) {

@@ -5,6 +5,8 @@ import { Share } from 'react-native';
 
 import type { SharedFile, Sharing } from '@/lib/services/sharing';
 
+import { decodeFile } from './decode-file';
+
 const UNIFORM_TYPE_IDS: Record<SharedFile['mimeType'], string> = {
   'application/json': 'public.json',
   'text/csv': 'public.comma-separated-values-text',
@@ -25,7 +27,7 @@ export const sharing: Sharing = {
   // Any type is allowed, because mail and messaging apps often relabel a JSON attachment.
   async pickFile() {
     const { result: file } = await File.pickFileAsync({ mimeTypes: ['*/*'] });
-    return file && { byteCount: file.size, readText: () => file.text() };
+    return file && { byteCount: file.size, readText: () => decodeFile(file) };
   },
 
   async copyText(text) {

@@ -1,7 +1,9 @@
-import { Paths } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
 import { fileStore } from '@/lib/native/file-store';
+
+import { enforceStrictFileDecoding } from './support/strict-file-decoding';
 
 const mockExcludeFromBackup = jest.fn();
 jest.mock('@/modules/cloud-sync', () => ({
@@ -9,6 +11,7 @@ jest.mock('@/modules/cloud-sync', () => ({
 }));
 
 beforeEach(() => {
+  enforceStrictFileDecoding();
   Paths.document.list().forEach((entry) => entry.delete());
   mockExcludeFromBackup.mockClear();
 });
@@ -24,6 +27,12 @@ test('a write replaces longer content', async () => {
   await fileStore.writeText('records/a.json', 'short');
 
   expect(await fileStore.readText('records/a.json')).toBe('short');
+});
+
+test('a file that ends inside a UTF-8 sequence reads with a replacement character', async () => {
+  new File(Paths.document, 'a.json').write(Buffer.from('Curaç').subarray(0, -1));
+
+  expect(await fileStore.readText('a.json')).toBe('Cura\ufffd');
 });
 
 test('a missing file reads as null', async () => {

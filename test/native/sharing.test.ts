@@ -5,8 +5,12 @@ import { Share } from 'react-native';
 
 import { sharing } from '@/lib/native/sharing';
 
+import { enforceStrictFileDecoding } from './support/strict-file-decoding';
+
 jest.mock('expo-sharing');
 jest.mock('expo-clipboard');
+
+beforeEach(enforceStrictFileDecoding);
 
 test('text goes to the share sheet as a message', async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
@@ -36,6 +40,18 @@ test('a picked file gives its size in bytes and its text', async () => {
 
   expect(pickedFile?.byteCount).toBe(8);
   expect(await pickedFile?.readText()).toBe('Curaçao');
+});
+
+test('a picked file with invalid UTF-8 reads with a replacement character', async () => {
+  const file = new File(Paths.cache, 'backup.json');
+  file.write(Buffer.from('Curaç').subarray(0, -1));
+  jest
+    .spyOn(File, 'pickFileAsync')
+    .mockResolvedValueOnce({ result: file, canceled: false } as never);
+
+  const pickedFile = await sharing.pickFile();
+
+  expect(await pickedFile?.readText()).toBe('Cura\ufffd');
 });
 
 test('a cancelled picker gives null', async () => {
