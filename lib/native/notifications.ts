@@ -21,11 +21,13 @@ import { colors } from '@/constants/theme';
 import { addDays, toLocalTimestamp, type Timestamp } from '@/lib/domain/dates';
 import type { LockScreenEntry } from '@/lib/domain/lock-screen';
 import type { Reminder } from '@/lib/domain/reminder';
+import type { FileStore } from '@/lib/services/file-store';
 import type { LockScreen } from '@/lib/services/lock-screen';
 import type { Notifier } from '@/lib/services/notifier';
 import type { PermissionStatus } from '@/lib/services/platform';
 
 import { createPressDispatcher } from './press-dispatcher';
+import { createPressHistory } from './press-history';
 
 const PROGRESS_ID_PREFIX = 'progress:';
 const PROGRESS_MAX = 100;
@@ -81,12 +83,21 @@ function isProgressId(id: string): boolean {
   return id.startsWith(PROGRESS_ID_PREFIX);
 }
 
+/** An id is reused, so `createdAt` distinguishes the notifications that share one. */
+function createData(route: string): Notification['data'] {
+  return { route, createdAt: String(Date.now()) };
+}
+
+function getPressKey({ id, data }: Notification): string {
+  return `${id}@${data?.createdAt}`;
+}
+
 function createReminderNotification({ id, title, body, route }: Reminder): Notification {
   return {
     id,
     title: escapeText(title),
     body: escapeText(body),
-    data: { route },
+    data: createData(route),
     android: {
       ...ANDROID_DEFAULTS,
       channelId: REMINDER_CHANNEL.id,
@@ -97,17 +108,28 @@ function createReminderNotification({ id, title, body, route }: Reminder): Notif
 }
 
 /** Call it from the entry file: Android delivers background events before any component mounts. */
-export function createNotifier(): Notifier {
+export function createNotifier(fileStore: FileStore): Notifier {
   const presses = createPressDispatcher();
+  const history = createPressHistory(fileStore);
   let hasReadInitialPress = false;
 
-  function dispatchPress(notification: Notification | undefined): void {
-    const route = notification?.data?.route;
-    if (typeof route === 'string') presses.dispatch(route);
+  async function handlePress(notification: Notification): Promise<void> {
+    const route = notification.data?.route;
+    if (typeof route !== 'string') return;
+    presses.dispatch(route);
+    await history.addKey(getPressKey(notification));
   }
 
   async function handleEvent({ type, detail }: Event): Promise<void> {
-    if (type === EventType.PRESS) dispatchPress(detail.notification);
+    if (type === EventType.PRESS && detail.notification) await handlePress(detail.notification);
+  }
+
+  // On Android, notifee reads the initial notification from the activity's intent, which the system
+  // reuses when it restores the activity in a new process.
+  async function handleInitialPress(): Promise<void> {
+    const notification = (await notifee.getInitialNotification())?.notification;
+    if (!notification || (await history.hasKey(getPressKey(notification)))) return;
+    await handlePress(notification);
   }
 
   notifee.onBackgroundEvent(handleEvent);
@@ -128,10 +150,9 @@ export function createNotifier(): Notifier {
     },
     onPress(listener) {
       const unsubscribe = presses.subscribe(listener);
-      // Android returns the same initial notification for as long as the activity lives.
       if (!hasReadInitialPress) {
         hasReadInitialPress = true;
-        void notifee.getInitialNotification().then((press) => dispatchPress(press?.notification));
+        void handleInitialPress();
       }
       return unsubscribe;
     },
@@ -153,7 +174,7 @@ async function showProgress(entry: LockScreenEntry): Promise<void> {
     title: escapeText(`${entry.headline} · ${entry.status}`),
     subtitle: escapeText(entry.shipName),
     body: escapeText(entry.detail),
-    data: { route: entry.route },
+    data: createData(entry.route),
     android: {
       ...ANDROID_DEFAULTS,
       channelId: PROGRESS_CHANNEL.id,

@@ -43,7 +43,7 @@ export function createNativeServices(): Services {
     fileStore,
     lifecycle,
     lockScreen: isIos ? createIosLockScreen() : androidLockScreen,
-    notifier: createNotifier(),
+    notifier: createNotifier(fileStore),
     sharing,
     syncStore: isIos ? createICloudSyncStore(fileStore) : createDirectorySyncStore(fileStore),
     systemLinks: {

@@ -5,6 +5,7 @@ import { DeviceEventEmitter, Platform } from 'react-native';
 
 import type { Reminder } from '@/lib/domain/reminder';
 import { androidLockScreen, createNotifier } from '@/lib/native/notifications';
+import { createFakeFileStore } from '@/test/fakes/file-store';
 import { toTimestamp } from '@/test/support/builders';
 
 import { buildLockScreenEntry } from './support/lock-screen-entry';
@@ -21,15 +22,29 @@ const REMINDER: Reminder = {
 
 const PRESSED = { notification: { id: REMINDER.id, data: { route: REMINDER.route } } };
 
+let fileStore = createFakeFileStore();
+
 function emitForegroundEvent(type: EventType) {
   DeviceEventEmitter.emit('app.notifee.notification-event', { type, detail: PRESSED });
 }
 
-beforeEach(() => jest.useFakeTimers({ now: toTimestamp('2026-07-08T12:00') }));
+/** Starts a notifier as a new process does, and resolves to the routes that it delivers. */
+async function launchWithInitialPress(press: object | undefined): Promise<string[]> {
+  notifeeModule.getInitialNotification.mockResolvedValue(press ?? null);
+  const routes: string[] = [];
+  createNotifier(fileStore).onPress((route) => routes.push(route));
+  await jest.advanceTimersByTimeAsync(0);
+  return routes;
+}
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: toTimestamp('2026-07-08T12:00') });
+  fileStore = createFakeFileStore();
+});
 
 describe('scheduling', () => {
   test('a reminder is scheduled under its own id, at its time, with its route', async () => {
-    const id = await createNotifier().schedule(REMINDER);
+    const id = await createNotifier(fileStore).schedule(REMINDER);
 
     expect(id).toBe('cert_10d:certificate-1');
     expect(triggerNotifications.get(id)).toMatchObject({
@@ -39,7 +54,7 @@ describe('scheduling', () => {
   });
 
   test('the alarm is inexact, so it needs no exact-alarm permission', async () => {
-    const id = await createNotifier().schedule(REMINDER);
+    const id = await createNotifier(fileStore).schedule(REMINDER);
 
     expect(triggerNotifications.get(id)?.trigger.alarmManager).toEqual({
       type: AlarmType.SET_AND_ALLOW_WHILE_IDLE,
@@ -47,7 +62,7 @@ describe('scheduling', () => {
   });
 
   test('a reminder has what its platform needs to be heard and opened', async () => {
-    const id = await createNotifier().schedule(REMINDER);
+    const id = await createNotifier(fileStore).schedule(REMINDER);
 
     expect(triggerNotifications.get(id)?.notification).toMatchObject(
       Platform.select<object>({
@@ -64,7 +79,7 @@ describe('scheduling', () => {
   });
 
   test('markup in a body stays text', async () => {
-    const id = await createNotifier().schedule({ ...REMINDER, body: 'Code <b>A&B' });
+    const id = await createNotifier(fileStore).schedule({ ...REMINDER, body: 'Code <b>A&B' });
 
     expect(triggerNotifications.get(id)?.notification.body).toBe(
       Platform.select({ ios: 'Code <b>A&B', android: 'Code &lt;b&gt;A&amp;B' }),
@@ -74,11 +89,13 @@ describe('scheduling', () => {
   test('a reminder in the past is rejected', async () => {
     const reminder = { ...REMINDER, fireAt: toTimestamp('2026-07-08T09:00') };
 
-    await expect(createNotifier().schedule(reminder)).rejects.toThrow('must be in the future');
+    await expect(createNotifier(fileStore).schedule(reminder)).rejects.toThrow(
+      'must be in the future',
+    );
   });
 
   test('a cancelled reminder is no longer pending', async () => {
-    const notifier = createNotifier();
+    const notifier = createNotifier(fileStore);
     await notifier.schedule(REMINDER);
     await notifier.schedule({ ...REMINDER, id: 'cert_4d:certificate-1' });
 
@@ -91,7 +108,7 @@ describe('scheduling', () => {
     await androidLockScreen.apply({ entries: [buildLockScreenEntry({ date: '2026-07-09' })] });
 
     expect(triggerNotifications.size).toBe(1);
-    expect(await createNotifier().listPendingIds()).toEqual([]);
+    expect(await createNotifier(fileStore).listPendingIds()).toEqual([]);
   });
 });
 
@@ -103,7 +120,7 @@ test.each([
 ])('authorization status %i is %s', async (authorizationStatus, expected) => {
   notifeeModule.getNotificationSettings.mockResolvedValue({ authorizationStatus });
   notifeeModule.requestPermission.mockResolvedValue({ authorizationStatus });
-  const notifier = createNotifier();
+  const notifier = createNotifier(fileStore);
 
   expect(await notifier.getPermission()).toBe(expected);
   expect(await notifier.requestPermission()).toBe(expected);
@@ -112,7 +129,7 @@ test.each([
 describe('presses', () => {
   test('a press in the foreground reaches the listener', () => {
     const listener = jest.fn();
-    createNotifier().onPress(listener);
+    createNotifier(fileStore).onPress(listener);
 
     emitForegroundEvent(EventType.PRESS);
 
@@ -121,7 +138,7 @@ describe('presses', () => {
 
   test('a delivery is not a press', () => {
     const listener = jest.fn();
-    createNotifier().onPress(listener);
+    createNotifier(fileStore).onPress(listener);
 
     emitForegroundEvent(EventType.DELIVERED);
 
@@ -130,7 +147,7 @@ describe('presses', () => {
 
   test('a press in the background waits for a listener', async () => {
     const onBackgroundEvent = jest.spyOn(notifee, 'onBackgroundEvent');
-    const notifier = createNotifier();
+    const notifier = createNotifier(fileStore);
     await onBackgroundEvent.mock.lastCall![0]({ type: EventType.PRESS, detail: PRESSED });
     const listener = jest.fn();
 
@@ -143,7 +160,7 @@ describe('presses', () => {
     notifeeModule.getInitialNotification.mockResolvedValue(PRESSED);
     const listener = jest.fn();
 
-    createNotifier().onPress(listener);
+    createNotifier(fileStore).onPress(listener);
     await jest.advanceTimersByTimeAsync(0);
 
     expect(listener.mock.calls).toEqual([['/cruises/cruise-1']]);
@@ -152,7 +169,7 @@ describe('presses', () => {
   test('a launching press that also arrives as an event is delivered once', async () => {
     notifeeModule.getInitialNotification.mockResolvedValue(PRESSED);
     const listener = jest.fn();
-    createNotifier().onPress(listener);
+    createNotifier(fileStore).onPress(listener);
 
     await jest.advanceTimersByTimeAsync(1_000);
     emitForegroundEvent(EventType.PRESS);
@@ -162,7 +179,7 @@ describe('presses', () => {
 
   test('a later subscription does not receive the launching press again', async () => {
     notifeeModule.getInitialNotification.mockResolvedValue(PRESSED);
-    const notifier = createNotifier();
+    const notifier = createNotifier(fileStore);
     const unsubscribe = notifier.onPress(jest.fn());
     await jest.advanceTimersByTimeAsync(60_000);
     unsubscribe();
@@ -174,9 +191,41 @@ describe('presses', () => {
     expect(listener).not.toHaveBeenCalled();
   });
 
+  test('a launching press is not repeated when a new process restores the activity', async () => {
+    await launchWithInitialPress(PRESSED);
+
+    expect(await launchWithInitialPress(PRESSED)).toEqual([]);
+  });
+
+  test('a press that arrived as an event is not repeated in a new process', async () => {
+    createNotifier(fileStore);
+    emitForegroundEvent(EventType.PRESS);
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(await launchWithInitialPress(PRESSED)).toEqual([]);
+  });
+
+  test('a launching press is not repeated after a press of another notification', async () => {
+    await launchWithInitialPress(PRESSED);
+    await launchWithInitialPress({ notification: { ...PRESSED.notification, id: 'other' } });
+
+    expect(await launchWithInitialPress(PRESSED)).toEqual([]);
+  });
+
+  test('a press of a later notification with the same id is delivered', async () => {
+    await createNotifier(fileStore).schedule(REMINDER);
+    await launchWithInitialPress(triggerNotifications.get(REMINDER.id));
+    jest.advanceTimersByTime(60_000);
+    await createNotifier(fileStore).schedule(REMINDER);
+
+    const routes = await launchWithInitialPress(triggerNotifications.get(REMINDER.id));
+
+    expect(routes).toEqual(['/cruises/cruise-1']);
+  });
+
   test('a second press of the same notification is delivered', () => {
     const listener = jest.fn();
-    createNotifier().onPress(listener);
+    createNotifier(fileStore).onPress(listener);
 
     emitForegroundEvent(EventType.PRESS);
     jest.advanceTimersByTime(10_000);
