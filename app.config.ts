@@ -69,6 +69,8 @@ function createIosConfig(environment: Environment): ExpoConfig['ios'] {
     entitlements: {
       'com.apple.security.application-groups': [appGroup],
       'com.apple.developer.icloud-services': ['CloudDocuments'],
+      // EAS copies this into the export options, without which an ad hoc export fails.
+      'com.apple.developer.icloud-container-environment': 'Production',
       'com.apple.developer.icloud-container-identifiers': [cloudContainer],
       'com.apple.developer.ubiquity-container-identifiers': [cloudContainer],
     },

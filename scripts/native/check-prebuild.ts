@@ -60,6 +60,7 @@ function checkIosProject(iosDirectory: string): void {
     'Tidemark/Tidemark.entitlements': [
       appGroup,
       formatPlistArray('com.apple.developer.icloud-services', 'CloudDocuments'),
+      '<key>com.apple.developer.icloud-container-environment</key><string>Production</string>',
       formatPlistArray('com.apple.developer.icloud-container-identifiers', container),
       formatPlistArray('com.apple.developer.ubiquity-container-identifiers', container),
     ],
