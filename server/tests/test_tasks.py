@@ -3,9 +3,10 @@ import subprocess
 import sys
 import time
 import uuid
-from datetime import date
+from datetime import UTC, date, datetime, timedelta
 
 import pytest
+from celery.beat import Service
 
 from flyer_files import render_flyer_pdf
 from tests.conftest import TEST_DATABASE_URL
@@ -29,11 +30,21 @@ def wait_until(is_done):
         time.sleep(0.2)
 
 
-def test_beat_schedules_the_refresh_task_hourly(celery_app):
-    (entry,) = celery_app.conf.beat_schedule.values()
+def test_beat_runs_the_refresh_at_five_past_every_hour(celery_app, flyer_server, monkeypatch):
+    now = datetime(2026, 7, 23, 9, 0, tzinfo=UTC)
+    monkeypatch.setattr(celery_app, "now", lambda: now)
+    celery_app.conf.task_always_eager = True
+    scheduler = Service(celery_app).scheduler
+    run_times = []
 
-    assert entry["task"] in celery_app.tasks
-    assert (entry["schedule"].minute, len(entry["schedule"].hour)) == ({5}, 24)
+    for _ in range(120):
+        now += timedelta(minutes=1)
+        scheduler.tick()
+        if flyer_server.requested_paths:
+            run_times.append(f"{now:%H:%M}")
+            flyer_server.requested_paths.clear()
+
+    assert run_times == ["09:05", "10:05"]
 
 
 def test_server_error_is_retried_three_times(celery_app, flyer_server):

@@ -22,6 +22,8 @@ logger = logging.getLogger(__name__)
 
 def create_celery_app(app: Flask) -> Celery:
     celery_app = Celery("tidemark", broker=app.config["CELERY_BROKER_URL"])
+    # The default scheduler writes a state file to the working directory, which may be read-only.
+    celery_app.conf.beat_scheduler = "celery.beat:Scheduler"
     celery_app.conf.beat_schedule = {
         "refresh-catalog-hourly": {
             "task": REFRESH_TASK_NAME,
