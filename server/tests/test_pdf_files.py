@@ -116,6 +116,16 @@ def test_wrapped_cells_are_joined(alignment):
     assert parse_pdf(content) == EXPECTED_ROWS
 
 
+@pytest.mark.parametrize("horizontal_alignment", ["LEFT", "CENTER"])
+@pytest.mark.parametrize("vertical_alignment", ["TOP", "MIDDLE", "BOTTOM"])
+@pytest.mark.parametrize("wrapped_count", [1, len(HEADER)])
+def test_wrapped_headers_are_joined(wrapped_count, vertical_alignment, horizontal_alignment):
+    header = [name.replace(" ", "\n") for name in HEADER[:wrapped_count]] + HEADER[wrapped_count:]
+    styles = ("VALIGN", vertical_alignment), ("ALIGN", horizontal_alignment)
+
+    assert parse_pdf(render_styled_table([header, *CLEAN_ROWS], *styles)) == EXPECTED_ROWS
+
+
 @pytest.mark.parametrize("rotation", [90, 180, 270])
 def test_rotated_page_is_read_as_displayed(rotation):
     def draw(canvas):

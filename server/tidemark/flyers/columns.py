@@ -73,8 +73,12 @@ def _match_header_cell(text: str) -> tuple[Column, int] | None:
     return _COLUMNS_BY_KEY.get(_build_header_key(text))
 
 
+def recognize_columns(cells: Sequence[str]) -> set[Column]:
+    return {match[0] for match in map(_match_header_cell, cells) if match}
+
+
 def is_header(cells: Sequence[str]) -> bool:
-    columns = {match[0] for match in map(_match_header_cell, cells) if match}
+    columns = recognize_columns(cells)
     return len(columns) >= MIN_HEADER_MATCH_COUNT or columns.issuperset(INDEX_COLUMNS)
 
 

@@ -1,14 +1,19 @@
 """Rebuilds table cells from a PDF page's positioned text."""
 
+import math
 from collections import defaultdict
 from collections.abc import Iterator, Sequence, Set
+from dataclasses import replace
+from itertools import chain
 
-from tidemark.flyers.columns import is_header
+from tidemark.flyers.columns import is_header, recognize_columns
 from tidemark.flyers.pdf_text import Fragment, Line
 from tidemark.flyers.tables import has_offer_content
 
 # In units of the text's height.
 MAX_WRAPPED_LINE_DISTANCE = 1.3
+# Centered cells of two and three lines interleave, which gives five lines.
+MAX_HEADER_LINE_COUNT = 5
 
 
 def get_texts(line: Line) -> list[str]:
@@ -17,6 +22,7 @@ def get_texts(line: Line) -> list[str]:
 
 def join_wrapped_lines(lines: Sequence[Line]) -> list[Line]:
     """Return `lines` with the extra lines of wrapped cells merged into their table rows."""
+    lines = _join_wrapped_headers(lines)
     row_indexes = {
         index
         for index, line in enumerate(lines)
@@ -53,6 +59,40 @@ def _measure_overlap(first: Fragment, second: Fragment) -> float:
     return min(first.right, second.right) - max(first.left, second.left)
 
 
+def _join_wrapped_headers(lines: Sequence[Line]) -> list[Line]:
+    joined: list[Line] = []
+    for block in _group_close_lines(lines):
+        joined += _join_header_lines(block)
+    return joined
+
+
+def _group_close_lines(lines: Sequence[Line]) -> list[list[Line]]:
+    """Group consecutive lines that are close enough to be wrapped. A table row stays alone."""
+    blocks: list[list[Line]] = []
+    max_y = -math.inf
+    for line in lines:
+        is_row = has_offer_content(get_texts(line))
+        if is_row or line[0].y > max_y:
+            blocks.append([])
+        blocks[-1].append(line)
+        max_y = -math.inf if is_row else line[0].y + MAX_WRAPPED_LINE_DISTANCE * line[0].height
+    return blocks
+
+
+def _join_header_lines(block: list[Line]) -> list[Line]:
+    """Merge the fewest consecutive lines of `block` that name the most columns."""
+    if len(block) == 1:
+        return block
+    candidates = {
+        (start, start + count): _merge_stacked_fragments([*chain(*block[start : start + count])])
+        for count in range(1, MAX_HEADER_LINE_COUNT + 1)
+        for start in range(len(block) - count + 1)
+    }
+    start, end = max(candidates, key=lambda key: len(recognize_columns(get_texts(candidates[key]))))
+    header = candidates[start, end]
+    return [*block[:start], header, *block[end:]] if is_header(get_texts(header)) else block
+
+
 def _find_wrapped_lines(
     lines: Sequence[Line], row_indexes: Set[int], row_index: int, step: int
 ) -> Iterator[int]:
@@ -84,5 +124,5 @@ def _merge_stacked_fragments(fragments: Sequence[Fragment]) -> Line:
             cell.text += f" {fragment.text}"
             cell.left, cell.right = min(cell.left, fragment.left), max(cell.right, fragment.right)
         else:
-            cells.append(fragment)
+            cells.append(replace(fragment))
     return sorted(cells, key=lambda cell: cell.left)
