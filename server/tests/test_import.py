@@ -75,6 +75,12 @@ def test_chart_without_index_takes_the_newest_thresholds_of_its_series(get_catal
     assert list_thresholds(get_catalog()["charts"][-1]) == [("05", 2_200)]
 
 
+def test_summary_says_when_thresholds_are_assumed(app):
+    summary = import_rows(build_row())
+
+    assert "2607C: no index page, so its tier thresholds are assumed." in summary
+
+
 def test_tier_without_a_threshold_is_refused(app):
     with pytest.raises(CatalogError, match="2607CVIP1 has no points threshold"):
         import_rows(build_row(code="2607CVIP1"))
@@ -166,6 +172,37 @@ def test_longest_wording_of_an_itinerary_is_kept(get_catalog):
     import_rows(build_row(), build_row(code="2607C04", itinerary="4 Night Bahamas & Perf"))
 
     assert get_catalog()["sailings"][0]["itinerary"] == "4 Night Bahamas & Perfect Day Cruise"
+
+
+def test_later_tier_does_not_cut_off_an_itinerary(get_catalog):
+    import_rows(build_row(itinerary="7 Night Perfect Day & West Caribbean"))
+
+    import_rows(build_row(code="2607C04", itinerary="7 Night Perfect Day & We"))
+
+    assert get_catalog()["sailings"][0]["region"] == "Caribbean"
+
+
+def test_later_tier_that_contradicts_a_kept_tier_is_refused(app):
+    import_rows(build_row(code="2607C05"))
+
+    with pytest.raises(CatalogError, match="but 4 nights from Miami, Florida in 2607C05"):
+        import_rows(build_row(code="2607C04", itinerary="5 Night Bahamas"))
+
+
+def test_forced_import_changes_a_sailing_in_the_kept_tiers(get_catalog):
+    import_rows(build_row(code="2607C05"))
+
+    import_rows(build_row(code="2607C04", port="Tampa"), is_forced=True)
+
+    assert get_catalog()["sailings"][0]["homePort"] == "Tampa, Florida"
+
+
+def test_replaced_tier_may_correct_its_own_sailing(get_catalog):
+    import_rows(build_row())
+
+    import_rows(build_row(itinerary="5 Night Bahamas"))
+
+    assert get_catalog()["sailings"][0]["nights"] == 5
 
 
 def test_new_ship_is_reported_and_served(get_catalog):

@@ -1,13 +1,14 @@
 """The rules for applying an import to a chart. Pure functions: no files and no database."""
 
-from collections.abc import Mapping
+from collections.abc import Iterable, Mapping
 from dataclasses import dataclass
 from datetime import date
 
 from tidemark.chart_updates import ChartUpdate
-from tidemark.charts import Chart
+from tidemark.charts import Chart, Sailing
 from tidemark.errors import CatalogError
 from tidemark.offer_codes import get_chart_series
+from tidemark.ships import get_ship
 from tidemark.tiers import DEFAULT_THRESHOLDS
 
 
@@ -48,19 +49,32 @@ def merge_chart(
         for tier_id, tier_list in {**held_lists, **update.tier_lists}.items()
         if tier_id in thresholds
     }
-    sailings = {**(base.sailings if base else {}), **update.sailings}
+    sailings = dict(update.sailings)
+    if base:
+        kept_tier_ids = sorted(tier_lists.keys() - update.tier_lists.keys())
+        if not options.is_forced:
+            _check_kept_tiers_agree(base, kept_tier_ids, update)
+        for tier_id in kept_tier_ids:
+            for departure in tier_lists[tier_id].offers:
+                sailings[departure] = _select_sailing(
+                    base.sailings[departure], update.sailings.get(departure)
+                )
     return Chart(
         id=update.chart_id,
         is_final=is_final,
         published_on=options.published_on or (base.published_on if base else options.today),
         thresholds=thresholds,
-        sailings={
-            departure: sailings[departure]
-            for tier_list in tier_lists.values()
-            for departure in tier_list.offers
-        },
+        sailings=sailings,
         tier_lists=tier_lists,
     )
+
+
+def _select_sailing(held: Sailing, new: Sailing | None) -> Sailing:
+    """Return `new`, unless it is absent or its itinerary is the held one cut off."""
+    if new is None:
+        return held
+    is_truncated = held.itinerary != new.itinerary and held.itinerary.startswith(new.itinerary)
+    return held if is_truncated and held.home_port == new.home_port else new
 
 
 def _decide_finality(held: Chart | None, update: ChartUpdate, options: ImportOptions) -> bool:
@@ -92,3 +106,17 @@ def _check_row_loss(held: Chart, update: ChartUpdate, thresholds: Mapping[str, i
                 f"The import would remove {removed_count:,} of the {len(held_list.offers):,} rows "
                 f"of {held.id}{tier_id}, more than half. Use --force if that is intended."
             )
+
+
+def _check_kept_tiers_agree(held: Chart, kept_tier_ids: Iterable[str], update: ChartUpdate) -> None:
+    """Refuse a port or length that would conflict if the kept tiers were in the same import."""
+    for tier_id in kept_tier_ids:
+        for departure in sorted(held.tier_lists[tier_id].offers.keys() & update.sailings.keys()):
+            old, new = held.sailings[departure], update.sailings[departure]
+            if (old.nights, old.home_port) != (new.nights, new.home_port):
+                raise CatalogError(
+                    f"{get_ship(departure.ship_id).name} on {departure.sail_date} is "
+                    f"{new.nights} nights from {new.home_port} in the import, but "
+                    f"{old.nights} nights from {old.home_port} in {held.id}{tier_id}. "
+                    "Use --force to change it in every tier."
+                )

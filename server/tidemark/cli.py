@@ -53,7 +53,11 @@ def print_rows(file: Path) -> None:
 @click.option("--draft", is_flag=True, help="Publish as a preview that is not final.")
 @click.option("--published-on", type=ISO_DATE, help="When the chart came out. Default: today.")
 @click.option("--dry-run", is_flag=True, help="Print the summary and change nothing.")
-@click.option("--force", is_flag=True, help="Allow removing more than half of a tier's rows.")
+@click.option(
+    "--force",
+    is_flag=True,
+    help="Allow losing most of a tier's rows, or changing a port or length that other tiers list.",
+)
 @report_refusals()
 @require_database()
 def import_paths(

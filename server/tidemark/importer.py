@@ -38,6 +38,8 @@ def import_flyers(
             thresholds = select_thresholds(update.chart_id, thresholds_by_id)
             merged = merge_chart(held, update, thresholds, options)
             summary += summarize_chart_change(held, merged)
+            if update.chart_id not in thresholds_by_id:
+                summary.append(f"{merged.id}: no index page, so its tier thresholds are assumed.")
             is_final_by_id[merged.id] = merged.is_final
             if not options.is_dry_run:
                 stored_charts[merged.id] = save_chart(merged)
