@@ -4,7 +4,7 @@ import pytest
 
 from tidemark.cabins import parse_cabin
 from tidemark.errors import InvalidValueError
-from tidemark.flyers.amounts import parse_dollars, parse_guest_count
+from tidemark.flyers.amounts import parse_free_play, parse_guest_count, parse_onboard_credit
 from tidemark.flyers.dates import DateOrder, parse_sail_date
 from tidemark.flyers.itineraries import parse_itinerary
 from tidemark.offer_codes import parse_offer_code
@@ -137,13 +137,22 @@ def test_unknown_cabin_is_refused(text):
     [("$2,000 FreePlay", 2000), ("2.000", 2000), ("$50.00", 50), ("50", 50), ("-", None)],
 )
 def test_dollar_spellings(text, expected):
-    assert parse_dollars(text, "FreePlay") == expected
+    assert parse_free_play(text) == expected
 
 
 @pytest.mark.parametrize("text", ["-50", "$12.50", "about 50", "€50", "99999999999"])
 def test_other_amounts_are_refused(text):
     with pytest.raises(InvalidValueError, match="not a whole dollar amount"):
-        parse_dollars(text, "FreePlay")
+        parse_free_play(text)
+
+
+@pytest.mark.parametrize(
+    ("parse_amount", "text"),
+    [(parse_free_play, "$50 OBC"), (parse_onboard_credit, "$50 FreePlay")],
+)
+def test_amount_labelled_as_the_other_bonus_is_refused(parse_amount, text):
+    with pytest.raises(InvalidValueError, match="not a whole dollar amount of"):
+        parse_amount(text)
 
 
 @pytest.mark.parametrize(

@@ -139,6 +139,18 @@ def test_xlsx_error_names_sheet_and_row():
         ([HEADER, ["see note"], build_row()], "line 2: row 'see note' is incomplete"),
         ([HEADER, [*build_row(), "x"]], "line 2: row has 10 cells and the header has 9"),
         (
+            [["Offer Code", "Points"], ["2607C05", "2000"], ["267C04", "3000"]],
+            "line 3: offer code '267C04'",
+        ),
+        (
+            [[*HEADER[:8], "OBC (USD)"], build_row()],
+            "column 'OBC (USD)' is unknown; rename it to 'Next Cruise OBC'",
+        ),
+        (
+            [[*HEADER[:7], "FreePlay Amount", HEADER[8]], build_row(free_play="100")],
+            "column 'FreePlay Amount' is unknown",
+        ),
+        (
             [[*HEADER[:6], "Fare", *HEADER[7:]], build_row()],
             "'Cruise Fare For 1 Guest' is not under the header 'Offer Type'",
         ),

@@ -9,20 +9,19 @@ _BLANK_VALUES = {"", "-", "--", "\u2013", "\u2014", "n/a", "na", "none", "null"}
 # Amounts are whole, so a separator before three digits can only group thousands.
 _WHOLE_NUMBER = r"(?P<digits>[1-9][0-9]{0,2}(?:[,. '][0-9]{3}){1,2}|[0-9]{1,9})(?:[.,]00?)?"
 _DOLLAR_SIGN = r"(?:(?:us ?)?\$|usd)?"
-_DOLLARS = re.compile(
-    rf"{_DOLLAR_SIGN} ?{_WHOLE_NUMBER} ?{_DOLLAR_SIGN} ?(?:free ?play|fp|obc|onboard credit)?"
-)
+_DOLLARS = rf"{_DOLLAR_SIGN} ?{_WHOLE_NUMBER} ?{_DOLLAR_SIGN} ?"
+_FREE_PLAY = re.compile(rf"{_DOLLARS}(?:free ?play|fp)?")
+_ONBOARD_CREDIT = re.compile(rf"{_DOLLARS}(?:obc|on ?board credit)?")
 _POINTS = re.compile(rf"{_WHOLE_NUMBER} ?(?:points|pts)?")
 _GUESTS = re.compile(r"(?:(?:cruise fare|room) for )?(1|2|one|two)(?: ?guests?)?")
 
 
-def parse_dollars(text: str, field_name: str) -> int | None:
-    if text.lower() in _BLANK_VALUES:
-        return None
-    match = _DOLLARS.fullmatch(text.lower())
-    if not match:
-        raise InvalidValueError(field_name, text, "is not a whole dollar amount such as $100")
-    return _convert_to_integer(match)
+def parse_free_play(text: str) -> int | None:
+    return _parse_dollars(text, _FREE_PLAY, "FreePlay")
+
+
+def parse_onboard_credit(text: str) -> int | None:
+    return _parse_dollars(text, _ONBOARD_CREDIT, "onboard credit")
 
 
 def parse_points(text: str) -> int:
@@ -41,6 +40,17 @@ def parse_guest_count(text: str) -> int | None:
             "offer type", text, "is not 'Cruise Fare For 1 Guest' or 'Cruise Fare For 2 Guests'"
         )
     return 1 if match[1] in ("1", "one") else 2
+
+
+def _parse_dollars(text: str, pattern: re.Pattern[str], field_name: str) -> int | None:
+    if text.lower() in _BLANK_VALUES:
+        return None
+    match = pattern.fullmatch(text.lower())
+    if not match:
+        raise InvalidValueError(
+            field_name, text, f"is not a whole dollar amount of {field_name} such as $100"
+        )
+    return _convert_to_integer(match)
 
 
 def _convert_to_integer(match: re.Match[str]) -> int:

@@ -1,5 +1,6 @@
 """Finds a table's columns by their headers."""
 
+import re
 from collections.abc import Mapping, Sequence
 from enum import StrEnum
 from functools import lru_cache
@@ -55,6 +56,12 @@ _ALIASES: Mapping[Column, Sequence[str]] = {
     Column.ONBOARD_CREDIT: ["Next Cruise Onboard Credit", "Onboard Credit", "OBC"],
     Column.POINTS: ["Min Points"],
 }
+# Ignoring a header with one of these words would silently drop the optional column's values.
+_KEYWORDS = {
+    Column.OFFER_TYPE: re.compile("offertype|guestcount|ofguests"),
+    Column.FREE_PLAY: re.compile("freeplay|bonus"),
+    Column.ONBOARD_CREDIT: re.compile("^obc|obc$|credit"),
+}
 
 
 def _build_header_key(text: str) -> str:
@@ -102,4 +109,15 @@ def find_column_indexes(header_cells: Sequence[str]) -> dict[Column, int]:
     missing_names = [repr(column.value) for column in required_columns if column not in indexes]
     if missing_names:
         raise CatalogError(f"header has no column {', '.join(missing_names)}")
+    for text in header_cells:
+        if not is_index and not _match_header_cell(text):
+            _check_ignored_header(text, indexes)
     return indexes
+
+
+def _check_ignored_header(text: str, indexes: Mapping[Column, int]) -> None:
+    for column, keywords in _KEYWORDS.items():
+        if column not in indexes and keywords.search(_build_header_key(text)):
+            raise CatalogError(
+                f"column {text!r} is unknown; rename it to {column.value!r} or remove it"
+            )

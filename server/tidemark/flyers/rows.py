@@ -7,7 +7,12 @@ from typing import NamedTuple
 from tidemark.cabins import parse_cabin
 from tidemark.charts import Departure, Offer, Sailing
 from tidemark.errors import FlyerError, InvalidValueError
-from tidemark.flyers.amounts import parse_dollars, parse_guest_count, parse_points
+from tidemark.flyers.amounts import (
+    parse_free_play,
+    parse_guest_count,
+    parse_onboard_credit,
+    parse_points,
+)
 from tidemark.flyers.columns import Column
 from tidemark.flyers.dates import infer_date_order, parse_sail_date
 from tidemark.flyers.itineraries import parse_itinerary
@@ -40,7 +45,7 @@ def parse_records(records: Sequence[Record]) -> list[FlyerRow | IndexRow]:
     )
     # A file repeats a few hundred distinct values over thousands of rows.
     get_offer_code, get_ship_id = cache(parse_offer_code), cache(parse_ship_id)
-    get_sail_date, get_dollars = cache(parse_sail_date), cache(parse_dollars)
+    get_sail_date, get_free_play = cache(parse_sail_date), cache(parse_free_play)
     get_sailing, get_offer = cache(_parse_sailing), cache(_parse_offer)
 
     def parse_record(record: Record) -> FlyerRow | IndexRow:
@@ -64,7 +69,7 @@ def parse_records(records: Sequence[Record]) -> list[FlyerRow | IndexRow]:
                 values.get(Column.OFFER_TYPE, ""),
                 values.get(Column.ONBOARD_CREDIT, ""),
             ),
-            get_dollars(values.get(Column.FREE_PLAY, ""), "FreePlay"),
+            get_free_play(values.get(Column.FREE_PLAY, "")),
         )
 
     rows = []
@@ -86,6 +91,4 @@ def _parse_sailing(ship_id: str, port_text: str, itinerary_text: str, nights_tex
 def _parse_offer(cabin_text: str, offer_type_text: str, credit_text: str) -> Offer:
     cabin_type, is_guarantee = parse_cabin(cabin_text)
     guest_count = parse_guest_count(offer_type_text)
-    return Offer(
-        cabin_type, guest_count, is_guarantee, parse_dollars(credit_text, "onboard credit")
-    )
+    return Offer(cabin_type, guest_count, is_guarantee, parse_onboard_credit(credit_text))

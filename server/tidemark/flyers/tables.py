@@ -46,7 +46,8 @@ def extract_records(rows: Iterable[TableRow]) -> Iterator[Record]:
     for location, raw_cells in rows:
         cells = [clean_text(cell) for cell in raw_cells]
         filled_count = len(cells) - cells.count("")
-        is_wide = filled_count > MAX_FOOTER_CELL_COUNT
+        # An index table's rows are narrower than a flyer's footer.
+        is_wide = filled_count > MAX_FOOTER_CELL_COUNT or 0 < len(indexes) <= filled_count
         if not any(map(_LETTER_OR_DIGIT.search, cells)):
             continue
         if is_header(cells):
