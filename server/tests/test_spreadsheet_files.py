@@ -115,6 +115,19 @@ def test_mixed_date_orders_are_refused():
     assert_refused(content, "line 3: sail date '11/15/2026' is not a valid date in the day")
 
 
+def test_dates_that_a_spreadsheet_half_converted_are_refused():
+    rows = [build_row(sail_date=datetime(2026, 12, 6)), build_row(sail_date="11/14/26")]
+
+    assert_refused(render_xlsx(Offers=[HEADER, *rows]), "swapped their day and month", "flyer.xlsx")
+
+
+def test_typed_date_among_date_cells_is_accepted():
+    dates = [datetime(2026, 12, 6), datetime(2026, 12, 13), "11/14/26"]
+    content = render_xlsx(Offers=[HEADER, *(build_row(sail_date=value) for value in dates)])
+
+    assert [row.departure.sail_date.day for row in parse_content(content)] == [6, 13, 14]
+
+
 def test_csv_error_names_file_line_and_value():
     content = render_rows(build_row(), build_row(cabin="Hammock"))
 

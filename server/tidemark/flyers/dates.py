@@ -1,7 +1,7 @@
 """Parses sail dates. The order of day and month in 06/12/2026 is decided once per file."""
 
 import re
-from collections.abc import Iterable
+from collections.abc import Collection, Iterable
 from datetime import date, datetime
 from enum import Enum, auto
 
@@ -15,6 +15,8 @@ _ORDINAL_SUFFIX = re.compile(r"(?<=\d)(st|nd|rd|th)\b")
 _YEAR_LAST = re.compile(r"(\d{1,2})[-/. ]+(\d{1,2})[-/. ]+(\d\d|\d{4})")
 # The cruise line's own export format, which is month first.
 _EXPORT_FORMAT = re.compile(r"\d\d/\d\d/\d\d")
+# How the XLSX reader renders a date cell; this one has a day that could be a month.
+_SWAPPABLE_DATE_CELL = re.compile(r"\d{4}-\d\d-(0[1-9]|1[0-2]) 00:00:00")
 _UNAMBIGUOUS_FORMATS = (
     *(
         layout.format(month=month, year=year)
@@ -34,14 +36,16 @@ class DateOrder(Enum):
 
 def infer_date_order(texts: Iterable[str]) -> DateOrder | None:
     """Return the order shown by the first of `texts` that has only one reading."""
-    for text in texts:
-        if match := _YEAR_LAST.fullmatch(_strip_weekday_and_time(text)):
-            first, second = int(match[1]), int(match[2])
-            if first <= 12 < second:
-                return DateOrder.MONTH_FIRST
-            if second <= 12 < first:
-                return DateOrder.DAY_FIRST
-    return None
+    return next(filter(None, map(_find_only_order, texts)), None)
+
+
+def has_swapped_date_cells(texts: Collection[str]) -> bool:
+    """Return whether a spreadsheet in the other date order has converted part of `texts`.
+
+    It turns 06/12/26 into a date cell with day and month swapped, and leaves 11/14/26 as text.
+    """
+    other_texts = [text for text in texts if not _SWAPPABLE_DATE_CELL.fullmatch(text)]
+    return 0 < len(other_texts) < len(texts) and all(map(_find_only_order, other_texts))
 
 
 def parse_sail_date(text: str, order: DateOrder | None) -> date:
@@ -73,6 +77,16 @@ def parse_sail_date(text: str, order: DateOrder | None) -> date:
             raise InvalidValueError("sail date", text, "is outside the years 2000 to 2099")
         return sail_date
     raise InvalidValueError("sail date", text, cause)
+
+
+def _find_only_order(text: str) -> DateOrder | None:
+    if match := _YEAR_LAST.fullmatch(_strip_weekday_and_time(text)):
+        first, second = int(match[1]), int(match[2])
+        if first <= 12 < second:
+            return DateOrder.MONTH_FIRST
+        if second <= 12 < first:
+            return DateOrder.DAY_FIRST
+    return None
 
 
 def _strip_weekday_and_time(text: str) -> str:

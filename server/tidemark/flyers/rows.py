@@ -14,7 +14,7 @@ from tidemark.flyers.amounts import (
     parse_points,
 )
 from tidemark.flyers.columns import Column
-from tidemark.flyers.dates import infer_date_order, parse_sail_date
+from tidemark.flyers.dates import has_swapped_date_cells, infer_date_order, parse_sail_date
 from tidemark.flyers.itineraries import parse_itinerary
 from tidemark.flyers.tables import Record
 from tidemark.offer_codes import OfferCode, parse_offer_code
@@ -40,9 +40,16 @@ class IndexRow(NamedTuple):
 
 def parse_records(records: Sequence[Record]) -> list[FlyerRow | IndexRow]:
     """Parse all the records of one file. Raises FlyerError at the first unreadable one."""
-    date_order = infer_date_order(
-        dict.fromkeys(record.values.get(Column.SAIL_DATE, "") for record in records)
+    date_texts = dict.fromkeys(
+        values[Column.SAIL_DATE] for _, values in records if Column.SAIL_DATE in values
     )
+    if has_swapped_date_cells(date_texts):
+        raise FlyerError(
+            records[0].location,
+            "only the sail dates with a day up to 12 are date cells, so the spreadsheet probably "
+            "swapped their day and month; import the original file",
+        )
+    date_order = infer_date_order(date_texts)
     # A file repeats a few hundred distinct values over thousands of rows.
     get_offer_code, get_ship_id = cache(parse_offer_code), cache(parse_ship_id)
     get_sail_date, get_free_play = cache(parse_sail_date), cache(parse_free_play)
