@@ -43,6 +43,7 @@ def test_malformed_offer_code_is_refused(text):
         ("12-NIGHT NEW ZEALAND", (12, "12 Night New Zealand")),
         ("7 Night Alaska Advenighture Cruise", (7, "7 Night Alaska Adventure Cruise")),
         ("14 Night Spain Transatlanighti", (14, "14 Night Spain Transatlantic")),
+        ("3 Night Perfect Day CocoCay", (3, "3 Night Perfect Day CocoCay")),
         ("5 Night Cabo Overnight", (5, "5 Night Cabo Overnight")),
     ],
 )
@@ -203,6 +204,9 @@ def test_port_spellings(text, expected):
         ("7 Night Western Caribbean & Perfect Day", "Miami, Florida", "Caribbean"),
         ("14 Night Spain & Bermuda Transatlantic", "Barcelona, Spain", "Transatlantic"),
         ("7 Night Italy, France & Spain", "Barcelona, Spain", "Mediterranean"),
+        ("7 Night Spain & French Riviera", "Barcelona, Spain", "Mediterranean"),
+        ("5 Night Perfect Day Mexico", "Miami, Florida", "Caribbean"),
+        ("4 Night Key West & Cozumel", "Miami, Florida", "Caribbean"),
         ("3 Night Weekend Cruise", "Sydney, Australia", "Australia & South Pacific"),
         ("22 Night Los Angeles To Tokyo", "Los Angeles, California", "Transpacific"),
         ("3 Night Weekend Cruise", "Dubai", "Other"),

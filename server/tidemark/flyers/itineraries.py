@@ -46,7 +46,7 @@ def parse_itinerary(text: str, nights_text: str = "") -> tuple[int, str]:
 
 
 def _repair_name(name: str) -> str:
-    name = _EXPANDED_NT.sub(r"\1nt", capitalize_words(name))
+    name = _EXPANDED_NT.sub(r"\1nt", capitalize_words(name)).replace("Cococay", "CocoCay")
     last_word = name.rpartition(" ")[2]
     if len(last_word) >= MIN_TRUNCATED_WORD_LENGTH:
         for word in _TRUNCATED_WORDS:
