@@ -6,7 +6,7 @@ import uuid
 from datetime import UTC, date, datetime, timedelta
 
 import pytest
-from celery.beat import Service
+from celery.beat import Scheduler
 
 from flyer_files import render_flyer_pdf
 from tests.conftest import TEST_DATABASE_URL
@@ -34,7 +34,7 @@ def test_beat_runs_the_refresh_at_five_past_every_hour(celery_app, flyer_server,
     now = datetime(2026, 7, 23, 9, 0, tzinfo=UTC)
     monkeypatch.setattr(celery_app, "now", lambda: now)
     celery_app.conf.task_always_eager = True
-    scheduler = Service(celery_app).scheduler
+    scheduler = Scheduler(celery_app)
     run_times = []
 
     for _ in range(120):
