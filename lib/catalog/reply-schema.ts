@@ -16,7 +16,7 @@ const monthSchema = z.string().regex(/^\d{4}-(0[1-9]|1[0-2])$/);
 // A chart's `id` and `revision` become its file name.
 const fileNamePartSchema = z.string().regex(/^[\w-]+$/);
 
-export const shipSchema = z.object({
+const shipSchema = z.object({
   id: z.string(),
   name: z.string(),
   class: z.string(),
