@@ -47,7 +47,7 @@ function ActiveFilterChip({ filterKey, params }: ActiveFilterChipProps): ReactNo
       ) : (
         <Touchable
           aria-label={`${FILTER_LABELS[filterKey]}: ${description}`}
-          onPress={() => router.push(getFilterHref(filterKey, params))}
+          onPress={() => router.navigate(getFilterHref(filterKey, params))}
           style={styles.label}
         >
           {label}

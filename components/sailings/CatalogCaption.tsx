@@ -50,7 +50,7 @@ export function CatalogCaption({ source, isCompact }: CatalogCaptionProps): Reac
         <Row aria-live="polite">
           <Icon name="cloud-offline-outline" size={18} />
           <Text variant="detail" color={colors.textSecondary}>
-            Offline. Last updated {formatDate(fetchedOn)}. Pull down to try again.
+            Couldn’t refresh. Last updated {formatDate(fetchedOn)}. Pull down to try again.
           </Text>
         </Row>
       )}

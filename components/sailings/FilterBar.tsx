@@ -64,7 +64,7 @@ export function FilterBar({ params }: { params: PointsParams }): ReactNode {
             key={key}
             label={FILTER_LABELS[key]}
             trailingIcon="chevron-down"
-            onPress={() => router.push(getFilterHref(key, params))}
+            onPress={() => router.navigate(getFilterHref(key, params))}
           />
         ))}
         {!filters.coversTwoGuests && (

@@ -21,7 +21,7 @@ export function LinkNotices(): ReactNode {
         icon="link"
         title="A shared link is waiting"
         message="Plus opens it with the sender’s filters. Setting filters yourself is always free."
-        action={{ label: 'Open with Plus', onPress: () => router.push('/paywall?reason=link') }}
+        action={{ label: 'Open with Plus', onPress: () => router.navigate('/paywall?reason=link') }}
         onDismiss={() => setBrowserState({ pendingLink: null })}
       />
     );

@@ -62,7 +62,7 @@ export function MissingChart({ source, isLoading }: MissingChartProps): ReactNod
       message={`Tidemark doesn’t have the ${formatChartName(source.expectedChartId)}. Your host can list its sailings, or you can browse a current chart.`}
       action={{
         label: 'Choose another chart',
-        onPress: () => router.push(getPointsSourceHref(source.params)),
+        onPress: () => router.navigate(getPointsSourceHref(source.params)),
       }}
     />
   );

@@ -61,7 +61,7 @@ export function PointsSourceCard({
         <ShipBackdrop shipClass={ship?.class} hasShip={false} />
         <Touchable
           aria-label={`Whose points: ${headline}, ${description}`}
-          onPress={() => router.push(getPointsSourceHref(source.params))}
+          onPress={() => router.navigate(getPointsSourceHref(source.params))}
           style={styles.summary}
         >
           <Row isSpread={!isCompact} gap={spacing.xxs}>
@@ -86,8 +86,8 @@ export function PointsSourceCard({
         </Touchable>
         {isCompact && hasLockedSailings && (
           <View style={styles.compactSwitch}>
-            <Text aria-hidden variant="detail" maxFontSizeMultiplier={1.2}>
-              Locked too
+            <Text aria-hidden variant="caption" maxFontSizeMultiplier={1.2}>
+              Show locked
             </Text>
             <LabelledSwitch {...lockedSwitch} />
           </View>

@@ -48,7 +48,7 @@ function SourceRow({
         color={isSelected ? colors.accent : colors.textSecondary}
       />
       <View style={styles.text}>
-        <Row isWrapping gap={spacing.xs} style={styles.title}>
+        <Row isWrapping>
           <Text variant="bodyStrong">{source.title}</Text>
           {source.isPreview && <PreviewBadge />}
         </Row>
@@ -104,6 +104,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  title: { columnGap: spacing.sm },
   text: { flex: 1, gap: 1 },
 });

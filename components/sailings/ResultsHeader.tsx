@@ -46,7 +46,7 @@ export function ResultsHeader({ count, sortKey, sortKeys }: ResultsHeaderProps):
         </Touchable>
       </Row>
       {isSortOpen && (
-        <Row role="radiogroup" aria-label="Sort by" isWrapping gap={0} style={styles.options}>
+        <View role="radiogroup" aria-label="Sort by" style={styles.options}>
           {sortKeys.map((key) => (
             <Chip
               key={key}
@@ -56,7 +56,7 @@ export function ResultsHeader({ count, sortKey, sortKeys }: ResultsHeaderProps):
               onPress={() => handleSort(key)}
             />
           ))}
-        </Row>
+        </View>
       )}
     </View>
   );
@@ -70,5 +70,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
   },
-  options: { columnGap: spacing.sm, paddingBottom: spacing.sm },
+  options: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    paddingBottom: spacing.sm,
+  },
 });

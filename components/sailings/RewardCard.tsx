@@ -5,28 +5,29 @@ import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { cabinColors, colors, spacing } from '@/constants/theme';
 import { CABIN_LABELS, formatGuests } from '@/lib/domain/cabins';
-import type { Offer, Sailing } from '@/lib/domain/catalog';
+import type { Sailing } from '@/lib/domain/catalog';
+import { formatNumber } from '@/lib/domain/format';
 import type { Reward, Standing } from '@/lib/domain/sailings/listings';
 import type { PointsSource } from '@/lib/domain/sailings/points-source';
-import { formatBonuses, formatLowestOffer } from '@/lib/domain/sailings/upgrade';
+import { formatBonuses } from '@/lib/domain/sailings/upgrade';
 import { formatTier, getTierProgress } from '@/lib/domain/tiers';
 
 import { UpgradeSummary } from './UpgradeSummary';
 
-function formatOfferTerms(offer: Offer): string {
-  return `${formatGuests(offer.guestCount)}${offer.isGuarantee ? ' · Guarantee' : ''}`;
-}
-
 function ShownCabin({ reward }: { reward: Reward }): ReactNode {
-  const { offer, access } = reward;
+  const { offer, tier, access } = reward;
   const bonuses = formatBonuses(reward);
-  const isUnlocked = access === 'unlocked';
+  const terms = [
+    access === 'no_tier' && `From ${formatNumber(tier.minPoints)} pts`,
+    formatGuests(offer.guestCount),
+    offer.isGuarantee && 'Guarantee',
+  ].filter(Boolean);
   return (
     <>
-      <Text variant={isUnlocked ? 'title' : 'heading'} color={cabinColors[offer.cabinType]}>
-        {isUnlocked ? CABIN_LABELS[offer.cabinType] : formatLowestOffer(reward)}
+      <Text variant="title" color={cabinColors[offer.cabinType]}>
+        {CABIN_LABELS[offer.cabinType]}
       </Text>
-      <Text variant="bodyStrong">{formatOfferTerms(offer)}</Text>
+      <Text variant="bodyStrong">{terms.join(' · ')}</Text>
       {bonuses !== null && (
         <Text variant="detail" color={colors.textSecondary}>
           {bonuses}, with a next-cruise deposit made on board

@@ -58,7 +58,7 @@ export function SailingDetail({ sailing, chart, source }: SailingDetailProps): R
       title="Sailing"
       subtitle={[formatChartName(chart.id), catalogLabel].filter(Boolean).join(' · ')}
       footer={
-        <Row>
+        <Row isWrapping>
           <Button
             variant="secondary"
             icon="share-outline"
@@ -95,5 +95,5 @@ export function SailingDetail({ sailing, chart, source }: SailingDetailProps): R
 }
 
 const styles = StyleSheet.create({
-  action: { flex: 1 },
+  action: { flexGrow: 1 },
 });

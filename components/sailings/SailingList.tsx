@@ -70,7 +70,7 @@ export function SailingList({
           reward={item}
           isPreview={source.isPreview}
           accessory={<SaveButton departure={item.sailing} />}
-          onPress={() => router.push(getSailingHref(item.sailing.id, source.params))}
+          onPress={() => router.navigate(getSailingHref(item.sailing.id, source.params))}
         />
       </View>
     );

@@ -88,13 +88,13 @@ export function SailingRow({
           <Text variant="detail">
             {formatCount(sailing.nights, 'night')} · {sailing.region}
           </Text>
-          <Row isWrapping gap={spacing.xs} style={styles.port}>
+          <View style={styles.port}>
             <Text variant="detail" color={colors.textSecondary}>
               From {getPortCity(sailing.homePort)}
             </Text>
             {isPreview && <PreviewBadge />}
             {calendarBadge && <Badge {...calendarBadge} />}
-          </Row>
+          </View>
         </View>
       </View>
       {reward && <RewardStrip reward={reward} />}
@@ -128,7 +128,13 @@ const styles = StyleSheet.create({
   },
   besideAccessory: { paddingRight: sizes.touchTarget - spacing.lg },
   details: { flex: 1, gap: spacing.xxs },
-  port: { columnGap: spacing.sm },
+  port: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
   reward: {
     gap: 6,
     marginHorizontal: spacing.md,

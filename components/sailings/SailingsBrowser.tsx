@@ -62,7 +62,7 @@ export function SailingsBrowser({ source }: { source: PointsSource }): ReactNode
               variant="raised"
               icon="heart-outline"
               label="Saved sailings"
-              onPress={() => router.push(getSavedHref(source.params))}
+              onPress={() => router.navigate(getSavedHref(source.params))}
             />
           </>
         }

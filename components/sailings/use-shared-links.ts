@@ -63,7 +63,7 @@ export function useApplyPendingLink(chartSailings: ChartSailings): void {
   useEffect(() => {
     if (!pendingLink || pendingLink.hasOfferedPlus || isPlus || !isFocused) return;
     setBrowserState({ pendingLink: { ...pendingLink, hasOfferedPlus: true } });
-    router.push('/paywall?reason=link');
+    router.navigate('/paywall?reason=link');
   }, [pendingLink, isPlus, isFocused, setBrowserState]);
 }
 
@@ -72,7 +72,7 @@ export function useShareFilters(): (filters: FilterSet, description: string) => 
   const { sharing, dialogs, errorReporter } = useServices();
   const isPlus = useIsPlus();
   return async (filters, description) => {
-    if (!isPlus) return router.push('/paywall?reason=share');
+    if (!isPlus) return router.navigate('/paywall?reason=share');
     const message = `${description}\n\nOpen or paste this link in Tidemark:\n${createSharedLink(filters)}`;
     await sharing.shareText(message).catch((error: unknown) => {
       errorReporter.report(error);

@@ -53,7 +53,7 @@ export function FreeLimitBanner({ saves }: BannerProps): ReactNode {
           ? `Saving another needs Plus, or fewer than ${FREE_SAVE_LIMIT} saved.`
           : 'Remove one to make room, or save as many as you like with Plus.'
       }
-      action={{ label: 'See Plus', onPress: () => router.push('/paywall?reason=save') }}
+      action={{ label: 'See Plus', onPress: () => router.navigate('/paywall?reason=save') }}
     />
   );
 }

@@ -57,8 +57,14 @@ export function SavedRow({
       ? findDeparture(chartSailings.sailings, departure)
       : null;
   const moves = [
-    { name: 'moveUp', label: 'Move up', icon: 'arrow-up', onPress: onMoveUp },
-    { name: 'moveDown', label: 'Move down', icon: 'arrow-down', onPress: onMoveDown },
+    { name: 'moveUp', label: 'Move up', shortLabel: 'Up', icon: 'arrow-up', onPress: onMoveUp },
+    {
+      name: 'moveDown',
+      label: 'Move down',
+      shortLabel: 'Down',
+      icon: 'arrow-down',
+      onPress: onMoveDown,
+    },
   ] as const;
 
   async function handleRemove(): Promise<void> {
@@ -75,13 +81,13 @@ export function SavedRow({
 
   const moveBar = (
     <Row style={styles.moveBar}>
-      {moves.map(({ label, icon, onPress }) => (
+      {moves.map(({ label, shortLabel, icon, onPress }) => (
         <Button
           key={label}
           variant="secondary"
           isCompact
           icon={icon}
-          label={label}
+          label={shortLabel}
           accessibilityLabel={`${label} ${name}`}
           isDisabled={!onPress}
           onPress={() => onPress?.()}
@@ -106,7 +112,9 @@ export function SavedRow({
       isPreview={sailing !== null && source.isPreview}
       accessory={removeButton}
       footer={isReordering && moveBar}
-      onPress={sailing ? () => router.push(getSailingHref(sailing.id, source.params)) : undefined}
+      onPress={
+        sailing ? () => router.navigate(getSailingHref(sailing.id, source.params)) : undefined
+      }
       accessibilityActions={moves
         .filter(({ onPress }) => onPress)
         .map((move) => ({ name: move.name, label: move.label }))}

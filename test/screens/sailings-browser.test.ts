@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildCertificate, buildCruise } from '@/test/support/builders';
+import { buildCertificate, buildCruise, buildTiers } from '@/test/support/builders';
+import { buildCatalogReply } from '@/test/support/catalog-reply';
 import {
   getSailingRow,
   listShownShips,
@@ -99,6 +100,24 @@ describe('list', () => {
     await flushUpdates();
 
     expect(getSailingRow('Icon')).toHaveTextContent(/\+3,900 pts → Interior/);
+  });
+
+  test('a row names a passed tier that has a better cabin', async () => {
+    const sailings = [{ offers: ['balcony', 'interior', null, null] }];
+    await renderSailings({ catalog: buildCatalogReply({ charts: [{ sailings }] }) });
+
+    expect(getSailingRow('Oasis')).toHaveTextContent(/Balcony at the 800 tier – ask your host/);
+  });
+
+  test('a tier without a list says so, and offers the other tiers', async () => {
+    const tiers = buildTiers().map((tier) => ({ ...tier, hasFlyer: tier.id !== '05' }));
+    const sailings = [{ offers: [null, null, 'balcony', null] }];
+    await renderSailings({ catalog: buildCatalogReply({ charts: [{ tiers, sailings }] }) });
+    expect(screen.getByRole('heading', { name: 'List not available yet' })).toBeOnTheScreen();
+
+    await press('Show other tiers');
+
+    expect(getSailingRow('Oasis')).toHaveTextContent(/Balcony from 4,000 pts/);
   });
 
   test('a sailing that overlaps a cruise gets a badge and stays listed', async () => {

@@ -102,6 +102,27 @@ describe('saved list', () => {
     expect(await app.readSavedIds()).toEqual([OASIS]);
   });
 
+  test('removing a save asks first, and keeps it on Cancel', async () => {
+    const app = await renderWithSaves([OASIS], { path: '/saved' });
+    app.services.dialogs.confirm.mockResolvedValueOnce(false);
+    await press(/^Remove Oasis/);
+    expect(await app.readSavedIds()).toEqual([OASIS]);
+
+    await press(/^Remove Oasis/);
+
+    expect(await app.readSavedIds()).toEqual([]);
+  });
+
+  test('a save that cannot be written shows an error and stays unsaved', async () => {
+    const app = await renderWithSaves([]);
+    app.services.fileStore.isDiskFull = true;
+
+    await press(SAVE_OASIS);
+
+    expect(app.services.dialogs.alert.mock.lastCall[0]).toBe('Couldn’t save');
+    expect(screen.getByRole('button', { name: SAVE_OASIS })).toBeOnTheScreen();
+  });
+
   test('a move button stores the new order', async () => {
     const app = await renderWithSaves([ANTHEM, LIBERTY, VOYAGER], { path: '/saved' });
     await press('Reorder');

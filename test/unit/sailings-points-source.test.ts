@@ -78,3 +78,10 @@ test('the choices leave out a past cruise whose chart is gone', () => {
     { chartId: '2607A' },
   ]);
 });
+
+test('with no cruise a final chart comes before a newer draft', () => {
+  const draft = buildChart({ id: '2608C', month: '2026-08', isFinal: false });
+  const catalog = buildCatalogSummary({ charts: [draft, buildChart()] });
+
+  expect(resolvePointsSource({}, { ...buildContext({}), catalog }).chart.id).toBe('2607C');
+});

@@ -7,7 +7,7 @@ export function createBitset(size: number): Bitset {
   return new Int32Array(Math.ceil(size / WORD_SIZE));
 }
 
-export function createFullBitset(size: number): Bitset {
+function createFullBitset(size: number): Bitset {
   const bitset = createBitset(size).fill(-1);
   const lastWordSize = size % WORD_SIZE;
   if (lastWordSize > 0) bitset[bitset.length - 1] = (1 << lastWordSize) - 1;

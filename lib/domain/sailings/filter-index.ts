@@ -34,7 +34,7 @@ export interface FilterIndex<T extends FilterItem = FilterItem> {
 }
 
 /** Ignores case, accents and punctuation, and reads `&` as `and`. */
-export function normalizeSearchText(text: string): string {
+function normalizeSearchText(text: string): string {
   return text
     .normalize('NFD')
     .toLowerCase()

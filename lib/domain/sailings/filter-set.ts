@@ -30,7 +30,7 @@ export const OPTION_FILTER_KEYS = [
 
 export type OptionFilterKey = (typeof OPTION_FILTER_KEYS)[number];
 
-export const FILTER_KEYS = [...OPTION_FILTER_KEYS, 'coversTwoGuests', 'query'] as const;
+const FILTER_KEYS = [...OPTION_FILTER_KEYS, 'coversTwoGuests', 'query'] as const;
 
 export type FilterKey = (typeof FILTER_KEYS)[number];
 

@@ -88,31 +88,18 @@ export function dropUnknownValues(
   ships: readonly Ship[],
   sailings: readonly Departure[],
 ): SharedFilters {
+  const knownValues = {
+    ship: ships.map((ship) => ship.id),
+    class: ships.map((ship) => ship.class),
+    region: sailings.map((sailing) => sailing.region),
+    homePort: sailings.map((sailing) => sailing.homePort),
+  };
+  const filters = { ...shared.filters };
   const ignoredValues = [...shared.ignoredValues];
-  const keepKnown = (key: ListFilterKey, knownValues: string[]): string[] => {
-    const values = shared.filters[key];
-    ignoredValues.push(...values.filter((value) => !knownValues.includes(value)));
-    return values.filter((value) => knownValues.includes(value));
-  };
-  const filters = {
-    ...shared.filters,
-    ship: keepKnown(
-      'ship',
-      ships.map((ship) => ship.id),
-    ),
-    class: keepKnown(
-      'class',
-      ships.map((ship) => ship.class),
-    ),
-    region: keepKnown(
-      'region',
-      sailings.map((sailing) => sailing.region),
-    ),
-    homePort: keepKnown(
-      'homePort',
-      sailings.map((sailing) => sailing.homePort),
-    ),
-  };
+  for (const key of ['ship', 'class', 'region', 'homePort'] as const) {
+    ignoredValues.push(...filters[key].filter((value) => !knownValues[key].includes(value)));
+    filters[key] = filters[key].filter((value) => knownValues[key].includes(value));
+  }
   return { filters, ignoredValues };
 }
 
