@@ -108,7 +108,9 @@ def test_empty_cell_does_not_shift_the_next_one(alignment):
 def test_wrapped_cells_are_joined(alignment):
     header = [*HEADER[:8], "Next Cruise\nOBC"]
     wrapped_row = build_row(
-        itinerary="4 Night\nBahamas & Perfect\nDay Cruise", cabin="Interior -\nGTY"
+        ship="Wonder\nOf The Seas",
+        itinerary="4 Night\nBahamas & Perfect\nDay Cruise",
+        cabin="Interior -\nGTY",
     )
 
     content = render_styled_table([header, wrapped_row, CLEAN_ROWS[1]], ("VALIGN", alignment))

@@ -29,6 +29,7 @@ EQUIVALENT_TABLES = {
     "title rows": [["July offers; final"], ["2607C05"], [], *CLEAN_TABLE],
     "empty rows": [HEADER, [], CLEAN_ROWS[0], [" "] * 9, ["---"] * 9, CLEAN_ROWS[1], []],
     "footer": [*CLEAN_TABLE, ["Taxes and fees are extra"]],
+    "footer that names a ship": [*CLEAN_TABLE, ["Not valid on Star of the Seas."]],
     "repeated header": [HEADER, CLEAN_ROWS[0], ["Page 1"], HEADER, CLEAN_ROWS[1]],
     "reordered columns": [row[::-1] for row in CLEAN_TABLE],
     "extra columns": [["Notes", *HEADER, "Date"], *(["a\nb", *row, "c"] for row in CLEAN_ROWS)],

@@ -12,7 +12,9 @@ MAX_FOOTER_CELL_COUNT = 3
 EXPECTED_HEADER = ", ".join(REQUIRED_FLYER_COLUMNS)
 
 _LETTER_OR_DIGIT = re.compile(r"[^\W_]")
-_OFFER_CODE_OR_SHIP = re.compile(r"^[0-9O]{4}[A-Z]+[0-9]|of the seas\W*$", re.IGNORECASE)
+_OFFER_CODE_OR_SHIP = re.compile(
+    r"[0-9O]{4}[A-Z]+[0-9]|\w+(?: \w+)? of the seas\W*$", re.IGNORECASE
+)
 # Values that identify an optional column whose header is misspelled or has been renamed.
 _OPTIONAL_COLUMN_VALUES = {
     Column.OFFER_TYPE: re.compile(r"cruise fare for [12] guests?", re.IGNORECASE),
@@ -31,7 +33,7 @@ class Record(NamedTuple):
 
 
 def has_offer_content(cells: Iterable[str]) -> bool:
-    return any(map(_OFFER_CODE_OR_SHIP.search, cells))
+    return any(map(_OFFER_CODE_OR_SHIP.match, cells))
 
 
 def extract_records(rows: Iterable[TableRow]) -> Iterator[Record]:
