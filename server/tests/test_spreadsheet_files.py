@@ -174,6 +174,16 @@ def test_malformed_table_names_the_cause(table, message):
     assert_refused(render_csv(table), message)
 
 
+def test_file_cut_off_before_its_optional_cells_is_refused():
+    content = render_csv(CLEAN_TABLE).partition(b",Cruise Fare For 2")[0]
+
+    assert_refused(content, "line 3: file ends in the middle of a row")
+
+
+def test_last_row_needs_no_line_break():
+    assert parse_content(render_csv(CLEAN_TABLE).rstrip()) == EXPECTED_ROWS
+
+
 def test_unclosed_quote_does_not_swallow_the_next_row():
     row = b"2607C05,Wonder,Miami,2026-11-14,4 Night Bahamas,Interior,"
     header = b"Offer Code,Ship,Port,Date,Itinerary,Cabin,Notes\n"

@@ -3,13 +3,14 @@
 import csv
 import io
 import re
+from collections import deque
 from collections.abc import Iterable, Iterator
 from itertools import islice
 
 from tidemark.errors import FlyerError
 from tidemark.flyers import limits
 from tidemark.flyers.columns import REQUIRED_FLYER_COLUMNS, is_header
-from tidemark.flyers.tables import Record, TableRow, extract_records
+from tidemark.flyers.tables import Record, TableRow, extract_records, has_offer_content
 
 DELIMITERS = ",;\t|"
 
@@ -41,16 +42,22 @@ def _find_delimiter(lines: Iterable[str]) -> str:
 def _read_rows(file_name: str, text: str, delimiter: str) -> Iterator[TableRow]:
     reader = csv.reader(io.StringIO(text, newline=""), delimiter=delimiter, skipinitialspace=True)
     line_number = 1
+    last_rows: deque[TableRow] = deque(maxlen=2)
     try:
         for cells in reader:
             location = f"{file_name}, line {line_number}"
             if reader.line_num > line_number and _contains_rows(cells, delimiter):
                 raise FlyerError(location, "a quoted value is not closed")
             if any(cells):
-                yield TableRow(location, cells)
+                last_rows.append(TableRow(location, cells))
+                yield last_rows[-1]
             line_number = reader.line_num + 1
     except csv.Error as error:
         raise FlyerError(f"{file_name}, line {line_number}", f"invalid CSV: {error}") from error
+    if len(last_rows) == 2 and not text.endswith(("\r", "\n")):
+        previous, last = last_rows
+        if len(last.cells) < len(previous.cells) and has_offer_content(last.cells):
+            raise FlyerError(last.location, "file ends in the middle of a row; it is truncated")
 
 
 def _contains_rows(cells: list[str], delimiter: str) -> bool:
