@@ -1,6 +1,6 @@
 """Writes sample flyers to OUTPUT_DIRECTORY/final and OUTPUT_DIRECTORY/draft.
 
-poetry -C server run python ../dev/sample_flyers/generate_flyers.py OUTPUT_DIRECTORY
+server/.venv/bin/python dev/sample_flyers/generate_flyers.py OUTPUT_DIRECTORY
 """
 
 from datetime import date, datetime

@@ -1,6 +1,6 @@
 """Creates and migrates the database at DATABASE_URL, and fills an empty catalog with samples.
 
-poetry -C server run python ../dev/sample_flyers/prepare_database.py [--empty] [--reset]
+server/.venv/bin/python dev/sample_flyers/prepare_database.py [--empty] [--reset]
 """
 
 from collections.abc import Iterator
