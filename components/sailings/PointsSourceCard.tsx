@@ -35,7 +35,7 @@ function ExploringBar(): ReactNode {
 interface PointsSourceCardProps {
   source: PointsSource;
   hasLockedSailings: boolean;
-  /** Takes one line, so that filtered results start higher on the screen. */
+  /** Takes one line, so that filtered or empty results start higher on the screen. */
   isCompact: boolean;
 }
 

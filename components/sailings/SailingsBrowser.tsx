@@ -36,8 +36,8 @@ export function SailingsBrowser({ source }: { source: PointsSource }): ReactNode
   const sortKey = sortKeys.includes(chosenSortKey) ? chosenSortKey : 'date';
   const listings = sortListings(selectMatches(index, filters), sortKey);
   const activeKeys = listActiveFilterKeys(filters);
-  const isFiltered = activeKeys.length > 0;
   const isReady = chartSailings.status === 'ready';
+  const isCompact = isReady && (activeKeys.length > 0 || listings.length === 0);
 
   function handleShare(): void {
     const labels = activeKeys.map((key) => describeFilter(filters, key, ships));
@@ -79,10 +79,10 @@ export function SailingsBrowser({ source }: { source: PointsSource }): ReactNode
               <PointsSourceCard
                 source={source}
                 hasLockedSailings={lockedCount > 0}
-                isCompact={isFiltered}
+                isCompact={isCompact}
               />
             )}
-            <CatalogCaption source={source} isCompact={isFiltered} />
+            <CatalogCaption source={source} isCompact={isCompact} />
             {listings.length > 0 && (
               <ResultsHeader count={listings.length} sortKey={sortKey} sortKeys={sortKeys} />
             )}

@@ -77,7 +77,7 @@ export const scenarios: Scenario[] = [
     name: 'sailings-locked',
     ...BROWSER,
     prepare: async (page) => {
-      await page.getByRole('searchbox').fill('oasis southern');
+      await page.getByRole('searchbox').fill('odyssey bahamas');
       await page.getByRole('switch').first().click();
     },
   },
