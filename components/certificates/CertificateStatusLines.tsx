@@ -30,9 +30,20 @@ function StatusLine({ summary }: { summary: CertificateSummary }): ReactNode {
   );
 }
 
+interface CertificateStatusLinesProps {
+  cruiseId: string;
+  /** For a card right below the pinned tickets, which already show the open ones. */
+  isOpenHidden?: boolean;
+}
+
 /** One line per certificate. It holds no control, so it can sit inside a pressable card. */
-export function CertificateStatusLines({ cruiseId }: { cruiseId: string }): ReactNode {
-  const summaries = useCruiseCertificates(cruiseId);
+export function CertificateStatusLines({
+  cruiseId,
+  isOpenHidden = false,
+}: CertificateStatusLinesProps): ReactNode {
+  const summaries = useCruiseCertificates(cruiseId).filter(
+    ({ status }) => !isOpenHidden || status !== 'open',
+  );
   if (summaries.length === 0) return null;
   return (
     <View style={styles.lines}>

@@ -8,6 +8,7 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors } from '@/constants/theme';
+import { shortenShipName } from '@/lib/domain/catalog';
 import {
   CERTIFICATE_STATUS_LABELS,
   formatCertificateTitle,
@@ -42,7 +43,7 @@ export function CertificateTicket({
   const params = { certificateId: certificate.id };
   const title = formatCertificateTitle(summary);
   const tierText = tier && certificate.value !== null ? formatTier(tier) : null;
-  const shortShipName = shipName?.replace(' of the Seas', '');
+  const shortShipName = shipName && shortenShipName(shipName);
   const titleNote = isCompact ? tierText : null;
   const detail = [formatDeadline(summary), isCompact ? shortShipName : tierText]
     .filter(Boolean)

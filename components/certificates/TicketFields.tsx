@@ -3,7 +3,7 @@ import { useController } from 'react-hook-form';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { OFFER_CODE_INPUT } from '@/components/offer-codes/offer-code-input';
-import { INPUT_APPEARANCE } from '@/components/ui/Field';
+import { FieldError, INPUT_APPEARANCE } from '@/components/ui/Field';
 import { Text } from '@/components/ui/Text';
 import { colors, fonts, sizes, spacing, typography } from '@/constants/theme';
 import { findOfferCode } from '@/lib/domain/offer-code';
@@ -52,11 +52,7 @@ function TicketInput({
         onBlur={() => setIsFocused(false)}
         style={[styles.input, isFocused && styles.focused, error && styles.invalid, style]}
       />
-      {error && (
-        <Text role="alert" aria-live="polite" variant="detail" color={colors.danger}>
-          {error.message}
-        </Text>
-      )}
+      {error?.message && <FieldError message={error.message} />}
     </View>
   );
 }

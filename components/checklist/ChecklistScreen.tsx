@@ -8,7 +8,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { TabScreen } from '@/components/ui/Screen';
 import { sizes, spacing } from '@/constants/theme';
 import { useCatalog } from '@/lib/catalog/hooks';
-import { getShipName } from '@/lib/domain/catalog';
+import { getShipName, shortenShipName } from '@/lib/domain/catalog';
 import { listChecklistCruises } from '@/lib/domain/checklist';
 import { formatDate } from '@/lib/domain/dates';
 import type { Cruise } from '@/lib/domain/records';
@@ -38,7 +38,7 @@ function CruiseChips({
         <Chip
           key={id}
           role="radio"
-          label={`${getShipName(ships, shipId).replace(' of the Seas', '')} · ${formatDate(sailDate)}`}
+          label={`${shortenShipName(getShipName(ships, shipId))} · ${formatDate(sailDate)}`}
           isSelected={id === selectedId}
           onPress={() => router.setParams({ cruiseId: id })}
         />

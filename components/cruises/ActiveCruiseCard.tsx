@@ -49,7 +49,7 @@ export function ActiveCruiseCard({ cruise }: { cruise: Cruise }): ReactNode {
               )}
             </View>
           </Row>
-          <CertificateStatusLines cruiseId={cruise.id} />
+          <CertificateStatusLines cruiseId={cruise.id} isOpenHidden />
         </View>
       </Touchable>
       <Button

@@ -35,6 +35,8 @@ export function CruiseDetailScreen({ cruise }: { cruise: Cruise }): ReactNode {
   const saveChanges = useSaveChanges();
   const availability = getChartAvailability(summary);
   const params = { cruiseId: cruise.id };
+  // After the cruise, the deadline matters more than the balance, so it comes first.
+  const certificates = <CruiseCertificates cruiseId={cruise.id} />;
 
   async function deleteCruise(): Promise<void> {
     const isConfirmed = await dialogs.confirm({
@@ -68,6 +70,7 @@ export function CruiseDetailScreen({ cruise }: { cruise: Cruise }): ReactNode {
         />
       }
     >
+      {phase === 'past' && certificates}
       <BalanceCard summary={summary} />
       <NextTierCard summary={summary} />
       <ListGroup>
@@ -98,7 +101,7 @@ export function CruiseDetailScreen({ cruise }: { cruise: Cruise }): ReactNode {
           onPress={() => router.push({ pathname: '/choose-chart', params })}
         />
       </ListGroup>
-      <CruiseCertificates cruiseId={cruise.id} />
+      {phase !== 'past' && certificates}
       <PointsHistory summary={summary} />
       <Section title="On board">
         <Row isWrapping>

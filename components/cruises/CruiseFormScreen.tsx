@@ -10,6 +10,7 @@ import { TextField } from '@/components/ui/TextField';
 import { useFormScreen } from '@/components/ui/use-form-screen';
 import { useCatalog } from '@/lib/catalog/hooks';
 import { getShipName } from '@/lib/domain/catalog';
+import { compareNames } from '@/lib/domain/compare';
 import {
   addCruise,
   cruiseFormSchema,
@@ -70,7 +71,7 @@ export function CruiseFormScreen({
   const shipIds = new Set([...ships.map(({ id }) => id), ...(cruise ? [cruise.shipId] : [])]);
   const shipOptions = [...shipIds]
     .map((id) => ({ value: id, label: getShipName(ships, id) }))
-    .sort((a, b) => a.label.localeCompare(b.label));
+    .sort((a, b) => compareNames(a.label, b.label));
 
   function moveDisembarkDate(sailDate: CalendarDate): void {
     form.setValue('dates.disembarkDate', getMovedDisembarkDate(dates, sailDate));

@@ -47,19 +47,21 @@ export function OnboardingPage({
   isCurrent,
 }: OnboardingPageProps): ReactNode {
   return (
-    <ScrollView aria-hidden={!isCurrent} style={{ width }} contentContainerStyle={styles.page}>
-      <ScaleToFit>
-        <Illustration />
-      </ScaleToFit>
-      <View style={styles.text}>
-        <Text role="heading" variant="title" isCentered>
-          {title}
-        </Text>
-        <Text color={colors.textSecondary} isCentered>
-          {message}
-        </Text>
-      </View>
-    </ScrollView>
+    <View aria-hidden={!isCurrent} style={{ width }}>
+      <ScrollView contentContainerStyle={styles.page}>
+        <ScaleToFit>
+          <Illustration />
+        </ScaleToFit>
+        <View style={styles.text}>
+          <Text role="heading" variant="title" isCentered>
+            {title}
+          </Text>
+          <Text color={colors.textSecondary} isCentered>
+            {message}
+          </Text>
+        </View>
+      </ScrollView>
+    </View>
   );
 }
 

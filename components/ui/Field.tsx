@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { colors, fonts, radii, sizes, spacing } from '@/constants/theme';
 
@@ -21,6 +21,19 @@ export const INPUT_APPEARANCE = {
   selectionColor: colors.accent,
 } as const;
 
+/** Announces `message` to a screen reader when it appears or changes. */
+export function FieldError({ message }: { message: string }): ReactNode {
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
+  return (
+    <Text role="alert" variant="detail" color={colors.danger}>
+      {message}
+    </Text>
+  );
+}
+
 /** The label above a form control, and the hint or error below it. */
 export function Field({
   label,
@@ -41,15 +54,9 @@ export function Field({
           </Text>
         )
       ) : (
-        <Text
-          role="alert"
-          aria-live="polite"
-          variant="detail"
-          color={colors.danger}
-          style={styles.inset}
-        >
-          {error}
-        </Text>
+        <View style={styles.inset}>
+          <FieldError message={error} />
+        </View>
       )}
     </View>
   );

@@ -1,4 +1,5 @@
 import type { Ship } from './catalog';
+import { compareNames } from './compare';
 
 export interface CasinoShip extends Ship {
   /** A second or non-smoking casino, or null. */
@@ -56,6 +57,6 @@ export function groupByClass(ships: readonly CasinoShip[]): ShipClassGroup[] {
     shipClass,
     ships: ships
       .filter((ship) => ship.class === shipClass)
-      .sort((a, b) => a.name.localeCompare(b.name)),
+      .sort((a, b) => compareNames(a.name, b.name)),
   }));
 }

@@ -83,6 +83,11 @@ export function parseChartId(chartId: string): { month: CalendarMonth; series: s
   return { month: `20${chartId.slice(0, 2)}-${chartId.slice(2, 4)}`, series: chartId.slice(4) };
 }
 
+/** `Wonder` for `Wonder of the Seas`. */
+export function shortenShipName(shipName: string): string {
+  return shipName.replace(' of the Seas', '');
+}
+
 /** A synced record can name a ship that this device's catalog does not list yet. */
 export function getShipName(ships: readonly Ship[], shipId: string): string {
   const ship = ships.find(({ id }) => id === shipId);

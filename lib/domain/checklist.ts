@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { DEFAULT_ITEMS } from './checklist-defaults';
+import { compareKeys } from './compare';
 import { groupCruises, type CruiseDates } from './cruises';
 import {
   addDays,
@@ -72,7 +73,7 @@ function listItems(
   });
   const customItems = storedItems
     .filter((item) => item.isCustom && item.phase === phase)
-    .sort((a, b) => a.createdAt - b.createdAt || a.id.localeCompare(b.id));
+    .sort((a, b) => a.createdAt - b.createdAt || compareKeys(a.id, b.id));
   return [...defaultItems, ...customItems];
 }
 

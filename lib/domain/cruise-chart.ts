@@ -1,4 +1,5 @@
 import { getChartId, parseChartId, type CatalogSummary, type Chart, type Tier } from './catalog';
+import { compareKeys } from './compare';
 import { countNights, getCruisePhase, type CruiseDates } from './cruises';
 import { getMonth, type CalendarDate } from './dates';
 import type { Cruise } from './records';
@@ -23,7 +24,7 @@ export function getDefaultChartId(cruise: CruiseDates): string {
 
 export function findNewestChart(charts: readonly Chart[], series: string): Chart | null {
   const candidates = charts.filter((chart) => chart.series === series && chart.hasSailings);
-  return candidates.sort((a, b) => b.month.localeCompare(a.month))[0] ?? null;
+  return candidates.sort((a, b) => compareKeys(b.month, a.month))[0] ?? null;
 }
 
 /** With `allowStandIn`, the newest chart of the series replaces one that is not held. */

@@ -1,3 +1,4 @@
+import { compareKeys } from './compare';
 import { countDays, type CalendarDate, type Timestamp } from './dates';
 import { formatCount } from './format';
 import type { Cruise, Draft, PointEntry } from './records';
@@ -52,7 +53,7 @@ export function groupCruises(
   cruises: readonly Cruise[],
   today: CalendarDate,
 ): Record<CruisePhase, Cruise[]> {
-  const ascending = [...cruises].sort((a, b) => a.sailDate.localeCompare(b.sailDate));
+  const ascending = [...cruises].sort((a, b) => compareKeys(a.sailDate, b.sailDate));
   const filterByPhase = (phase: CruisePhase): Cruise[] =>
     ascending.filter((cruise) => getCruisePhase(cruise, today) === phase);
   return {

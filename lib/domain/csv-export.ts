@@ -3,6 +3,7 @@ import Papa from 'papaparse';
 import { CABIN_LABELS } from './cabins';
 import { getShipName, type CatalogSummary } from './catalog';
 import { listCertificates } from './certificates';
+import { compareKeys } from './compare';
 import { summarizeCruise, type CruiseSummary } from './cruise-summary';
 import { countNights } from './cruises';
 import { formatTime, toCalendarDate, type CalendarDate } from './dates';
@@ -23,7 +24,7 @@ function summarizeCruises(
   today: CalendarDate,
 ): CruiseSummary[] {
   return [...cruises]
-    .sort((a, b) => a.sailDate.localeCompare(b.sailDate))
+    .sort((a, b) => compareKeys(a.sailDate, b.sailDate))
     .map((cruise) => summarizeCruise(cruise, pointEntries, catalog, today));
 }
 

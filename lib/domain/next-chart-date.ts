@@ -1,4 +1,5 @@
 import type { CatalogSummary } from './catalog';
+import { compareKeys } from './compare';
 import {
   addDays,
   addMonths,
@@ -25,9 +26,9 @@ function getPublishMonthStart(chartMonth: CalendarMonth): CalendarDate {
 function listPublications({ charts }: CatalogSummary): [CalendarMonth, CalendarDate][] {
   const latestFirst = charts
     .filter(({ isFinal }) => isFinal)
-    .sort((a, b) => b.publishedOn.localeCompare(a.publishedOn));
+    .sort((a, b) => compareKeys(b.publishedOn, a.publishedOn));
   const dateByMonth = new Map(latestFirst.map(({ month, publishedOn }) => [month, publishedOn]));
-  return [...dateByMonth].sort(([a], [b]) => b.localeCompare(a));
+  return [...dateByMonth].sort(([a], [b]) => compareKeys(b, a));
 }
 
 /** Null when the catalog has neither a current date nor a final chart to estimate from. */

@@ -1,4 +1,5 @@
 import { parseChartId, type CatalogSummary, type Chart } from './catalog';
+import { compareKeys } from './compare';
 import { getDefaultChartId } from './cruise-chart';
 import { getMonth, type CalendarMonth } from './dates';
 import type { OfferCode } from './offer-code';
@@ -37,7 +38,7 @@ export function groupChartsByMonth(
 ): [month: CalendarMonth, charts: Chart[]][] {
   const heldCharts = charts
     .filter(({ hasSailings }) => hasSailings)
-    .sort((a, b) => b.month.localeCompare(a.month) || a.series.localeCompare(b.series));
+    .sort((a, b) => compareKeys(b.month, a.month) || compareKeys(a.series, b.series));
   const months = [...new Set(heldCharts.map(({ month }) => month))];
   return months.map((month) => [month, heldCharts.filter((chart) => chart.month === month)]);
 }

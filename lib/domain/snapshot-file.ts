@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { Timestamp } from './dates';
-import { parseJson, readSchemaVersion, stringifyAscii } from './json';
+import { parseJson, readSchemaVersion } from './json';
 import { timestampSchema } from './records';
 import { SCHEMA_VERSION, snapshotSchema, type Snapshot } from './snapshot';
 
@@ -24,7 +24,7 @@ export type ParsedSnapshotFile =
 /** The text of a sync file or, with `exportedAt`, of a backup. */
 export function serializeSnapshot(snapshot: Snapshot, exportedAt?: Timestamp): string {
   const file = { app: APP_NAME, schemaVersion: SCHEMA_VERSION, exportedAt, data: snapshot };
-  return stringifyAscii(file);
+  return JSON.stringify(file);
 }
 
 /** Accepts the whole file or none of it. */

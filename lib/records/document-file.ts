@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { parseJson, readSchemaVersion, stringifyAscii } from '@/lib/domain/json';
+import { parseJson, readSchemaVersion } from '@/lib/domain/json';
 import type { FileStore } from '@/lib/services/file-store';
 
 export class NewerVersionError extends Error {
@@ -113,7 +113,7 @@ export function createDocumentFile<T>(
       for (const slotPath of damagedPaths) await archiveDamagedSlot(slotPath);
       damagedPaths = [];
 
-      const text = stringifyAscii({ schemaVersion, sequence: sequence + 1, data: value });
+      const text = JSON.stringify({ schemaVersion, sequence: sequence + 1, data: value });
       try {
         await fileStore.writeText(nextPath, text);
       } catch (error) {

@@ -1,3 +1,4 @@
+import { compareKeys } from '../compare';
 import { compareEntries, getCruisePhase } from '../cruises';
 import type { CalendarDate } from '../dates';
 import type { Cruise, Records } from '../records';
@@ -40,7 +41,7 @@ function createCasinoYear(startYear: number, cruises: CasinoYear['cruises']): Ca
   return {
     startYear,
     points,
-    cruises: cruises.sort((a, b) => b.cruise.disembarkDate.localeCompare(a.cruise.disembarkDate)),
+    cruises: cruises.sort((a, b) => compareKeys(b.cruise.disembarkDate, a.cruise.disembarkDate)),
     status: YEARLY_STATUSES.filter(({ minPoints }) => minPoints <= points).at(-1) ?? null,
     nextStatus: YEARLY_STATUSES.find(({ minPoints }) => minPoints > points) ?? null,
   };

@@ -4,6 +4,7 @@ import {
   summarizeCertificate,
   type CertificateSummary,
 } from '../certificates';
+import { compareKeys } from '../compare';
 import { resolveChart, type ChartResolution } from '../cruise-chart';
 import { summarizeCruise, type CruiseSummary } from '../cruise-summary';
 import { getCruisePhase, groupCruises } from '../cruises';
@@ -115,7 +116,7 @@ function listHeldCharts({ charts }: CatalogSummary): Chart[] {
     .sort(
       (a, b) =>
         Number(b.isFinal) - Number(a.isFinal) ||
-        b.month.localeCompare(a.month) ||
+        compareKeys(b.month, a.month) ||
         Number(b.series === 'C') - Number(a.series === 'C'),
     );
 }
