@@ -167,7 +167,7 @@ describe('booking', () => {
       catalog,
       records: { cruises: [buildCruise(), ...otherCruises], certificates: [buildCertificate()] },
     });
-    await press(/Book it.*certificate 2607C05/);
+    await press(/with certificate 2607C05/);
     return app;
   }
 
