@@ -34,6 +34,19 @@ module.exports = defineConfig([
       'no-restricted-properties': ['error', { object: 'Date', property: 'now' }],
     },
   },
+  {
+    files: ['app/**', 'components/**'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        {
+          object: 'router',
+          property: 'push',
+          message: 'A double tap would open the screen twice. Use router.navigate.',
+        },
+      ],
+    },
+  },
   // A jest.mock factory is hoisted above the imports, so it has to use require().
   {
     files: ['test/**', 'e2e/screenshots.spec.ts'],

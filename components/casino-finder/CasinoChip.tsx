@@ -12,7 +12,7 @@ export function CasinoChip({ shipId }: { shipId: string }): ReactNode {
     <Chip
       icon="location"
       label={deck ? `Casino on deck ${deck}` : 'Find the casino'}
-      onPress={() => router.push({ pathname: '/casinos', params: { shipId } })}
+      onPress={() => router.navigate({ pathname: '/casinos', params: { shipId } })}
     />
   );
 }

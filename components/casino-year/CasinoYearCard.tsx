@@ -18,7 +18,7 @@ export function CasinoYearCard(): ReactNode {
           icon="calendar"
           title={`${formatCount(points, 'point')} this year`}
           subtitle={status ? `Estimated status: ${status.name}` : 'Estimated from your logs'}
-          onPress={() => router.push('/casino-year')}
+          onPress={() => router.navigate('/casino-year')}
         />
       </ListGroup>
     </Section>

@@ -64,7 +64,7 @@ function YearSection({ year }: { year: CasinoYear }): ReactNode {
               </Text>
             }
             onPress={() =>
-              router.push({ pathname: '/cruises/[cruiseId]', params: { cruiseId: cruise.id } })
+              router.navigate({ pathname: '/cruises/[cruiseId]', params: { cruiseId: cruise.id } })
             }
           />
         ))}
@@ -86,7 +86,7 @@ export function CasinoYearScreen(): ReactNode {
           label="Add a past cruise"
           icon="add"
           variant="secondary"
-          onPress={() => router.push({ pathname: '/cruise-form', params: { phase: 'past' } })}
+          onPress={() => router.navigate({ pathname: '/cruise-form', params: { phase: 'past' } })}
         />
       }
     >

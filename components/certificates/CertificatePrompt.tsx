@@ -39,7 +39,7 @@ export function CertificatePrompt({ missing }: { missing: MissingCertificate }):
         icon="add"
         color={colors.accent}
         onPress={() =>
-          router.push({ pathname: '/certificate-form', params: { cruiseId: cruise.id } })
+          router.navigate({ pathname: '/certificate-form', params: { cruiseId: cruise.id } })
         }
       />
     </>

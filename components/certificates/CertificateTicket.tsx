@@ -50,7 +50,7 @@ export function CertificateTicket({
     .join(' · ');
   const statusText =
     status === 'open' ? formatDaysLeft(daysLeft) : CERTIFICATE_STATUS_LABELS[status];
-  const openForm = (): void => router.push({ pathname: '/certificate-form', params });
+  const openForm = (): void => router.navigate({ pathname: '/certificate-form', params });
 
   const stub = (
     <>

@@ -32,7 +32,7 @@ export function CruiseCertificates({ cruiseId }: { cruiseId: string }): ReactNod
           label="Add certificate"
           icon="ticket-outline"
           variant="secondary"
-          onPress={() => router.push({ pathname: '/certificate-form', params: { cruiseId } })}
+          onPress={() => router.navigate({ pathname: '/certificate-form', params: { cruiseId } })}
         />
       )}
     </Section>

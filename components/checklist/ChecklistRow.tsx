@@ -28,7 +28,7 @@ export function ChecklistRow({ entry }: { entry: ChecklistEntry }): ReactNode {
 
   function editItem(): void {
     const params = { cruiseId: item.cruiseId, itemId: item.id };
-    router.push({ pathname: '/checklist-item', params });
+    router.navigate({ pathname: '/checklist-item', params });
   }
 
   return (

@@ -62,7 +62,7 @@ export function ChecklistScreen({ cruiseId }: { cruiseId?: string }): ReactNode 
           label="Casino finder"
           variant="raised"
           onPress={() =>
-            router.push({ pathname: '/casinos', params: cruise && { shipId: cruise.shipId } })
+            router.navigate({ pathname: '/casinos', params: cruise && { shipId: cruise.shipId } })
           }
         />
       }
@@ -78,7 +78,7 @@ export function ChecklistScreen({ cruiseId }: { cruiseId?: string }): ReactNode 
           action={{
             label: 'Add a cruise',
             icon: 'add',
-            onPress: () => router.push('/cruise-form'),
+            onPress: () => router.navigate('/cruise-form'),
           }}
         />
       )}

@@ -54,7 +54,9 @@ export function PhaseSection({ cruiseId, section, currentLabel }: PhaseSectionPr
         ))}
         <Touchable
           aria-label={`Add an item to ${PHASE_LABELS[phase]}`}
-          onPress={() => router.push({ pathname: '/checklist-item', params: { cruiseId, phase } })}
+          onPress={() =>
+            router.navigate({ pathname: '/checklist-item', params: { cruiseId, phase } })
+          }
           style={checklistRowStyles.row}
         >
           <Icon name="add" size={CHECKBOX_SIZE} color={colors.accent} />

@@ -27,7 +27,7 @@ export function ActiveCruiseCard({ cruise }: { cruise: Cruise }): ReactNode {
 
   return (
     <Card isFlush>
-      <Touchable onPress={() => router.push({ pathname: '/cruises/[cruiseId]', params })}>
+      <Touchable onPress={() => router.navigate({ pathname: '/cruises/[cruiseId]', params })}>
         <ShipHeader
           shipClass={shipClass}
           title={shipName}
@@ -55,7 +55,7 @@ export function ActiveCruiseCard({ cruise }: { cruise: Cruise }): ReactNode {
       <Button
         label="Log points"
         icon="add-circle"
-        onPress={() => router.push({ pathname: '/log-points', params })}
+        onPress={() => router.navigate({ pathname: '/log-points', params })}
         style={styles.button}
       />
     </Card>

@@ -28,7 +28,7 @@ export function CruiseCard({ cruise }: { cruise: Cruise }): ReactNode {
   const availability = getChartAvailability(summary);
 
   function openCruise(): void {
-    router.push({ pathname: '/cruises/[cruiseId]', params: { cruiseId: cruise.id } });
+    router.navigate({ pathname: '/cruises/[cruiseId]', params: { cruiseId: cruise.id } });
   }
 
   return (

@@ -58,7 +58,7 @@ export function CruiseDetailScreen({ cruise }: { cruise: Cruise }): ReactNode {
         <IconButton
           icon="create-outline"
           label="Edit cruise"
-          onPress={() => router.push({ pathname: '/cruise-form', params })}
+          onPress={() => router.navigate({ pathname: '/cruise-form', params })}
         />
       }
       footer={
@@ -66,7 +66,7 @@ export function CruiseDetailScreen({ cruise }: { cruise: Cruise }): ReactNode {
           label="Log points"
           icon="add-circle"
           variant={phase === 'active' ? 'primary' : 'secondary'}
-          onPress={() => router.push({ pathname: '/log-points', params })}
+          onPress={() => router.navigate({ pathname: '/log-points', params })}
         />
       }
     >
@@ -86,19 +86,19 @@ export function CruiseDetailScreen({ cruise }: { cruise: Cruise }): ReactNode {
         <ListRow
           icon="podium"
           title="Explore tiers"
-          onPress={() => router.push({ pathname: '/tiers', params })}
+          onPress={() => router.navigate({ pathname: '/tiers', params })}
         />
         <ListRow
           icon="qr-code"
           title="Scan offer code"
-          onPress={() => router.push({ pathname: '/scan', params })}
+          onPress={() => router.navigate({ pathname: '/scan', params })}
         />
         <ListRow
           icon={availability.isReady ? 'cloud-done' : 'time'}
           iconColor={availability.isReady ? colors.success : colors.warning}
           title={`Reward chart ${summary.expectedChartId}`}
           subtitle={availability.description}
-          onPress={() => router.push({ pathname: '/choose-chart', params })}
+          onPress={() => router.navigate({ pathname: '/choose-chart', params })}
         />
       </ListGroup>
       {phase !== 'past' && certificates}

@@ -62,13 +62,13 @@ export function CruisesScreen(): ReactNode {
         icon="notifications-outline"
         label="Reminders"
         variant="raised"
-        onPress={() => router.push('/reminders')}
+        onPress={() => router.navigate('/reminders')}
       />
       <IconButton
         icon="add"
         label="Add cruise"
         variant="primary"
-        onPress={() => router.push('/cruise-form')}
+        onPress={() => router.navigate('/cruise-form')}
       />
     </>
   );

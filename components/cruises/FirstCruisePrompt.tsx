@@ -30,7 +30,7 @@ export function FirstCruisePrompt(): ReactNode {
           <Button
             label="Add a cruise"
             icon="add"
-            onPress={() => router.push('/cruise-form')}
+            onPress={() => router.navigate('/cruise-form')}
             style={styles.button}
           />
         </View>

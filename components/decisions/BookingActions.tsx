@@ -23,7 +23,7 @@ export function BookingActions({ sailing }: { sailing: Sailing }): ReactNode {
           title="Book it"
           subtitle={`${formatCabinOffer(offer)}, with certificate ${certificate.offerCode}`.trim()}
           onPress={() =>
-            router.push({
+            router.navigate({
               pathname: '/book',
               params: { sailingId: sailing.id, certificateId: certificate.id },
             })

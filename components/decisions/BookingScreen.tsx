@@ -44,7 +44,10 @@ function BookingForm({ option }: { option: BookingOption }): ReactNode {
     },
     onSaved() {
       router.dismissTo('/');
-      router.push({ pathname: '/cruises/[cruiseId]', params: { cruiseId: cruiseIdRef.current } });
+      router.navigate({
+        pathname: '/cruises/[cruiseId]',
+        params: { cruiseId: cruiseIdRef.current },
+      });
     },
   });
 

@@ -23,7 +23,7 @@ export function ChangeRow({ change, summary }: ChangeRowProps): ReactNode {
       reward={null}
       isPreview={summary.isPreview}
       accessory={<SaveButton departure={sailing} />}
-      onPress={() => router.push(getSailingHref(sailing.id, { cruiseId: summary.cruise.id }))}
+      onPress={() => router.navigate(getSailingHref(sailing.id, { cruiseId: summary.cruise.id }))}
     >
       <Text variant="label" color={CHANGE_APPEARANCES[kind].color}>
         {describeChange(change)}

@@ -37,7 +37,7 @@ export function GoalRow({ summary }: { summary: CruiseSummary }): ReactNode {
   const { ships } = useCatalog();
   const chartSailings = useChartSailings(summary.chart);
   const today = useToday();
-  const openGoal = (): void => router.push({ pathname: '/goal', params: { cruiseId } });
+  const openGoal = (): void => router.navigate({ pathname: '/goal', params: { cruiseId } });
 
   if (!goal) return <ListRow icon="flag" title="Set a goal" onPress={openGoal} />;
   const { text, isReached } = describeProgress(goal, chartSailings, summary, today);

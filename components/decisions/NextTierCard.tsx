@@ -44,7 +44,9 @@ export function NextTierCard({ summary }: { summary: CruiseSummary }): ReactNode
   const hasLists = comparison.status !== 'missing_list';
   const params = { cruiseId: summary.cruise.id };
   return (
-    <Card onPress={hasLists ? () => router.push({ pathname: '/next-tier', params }) : undefined}>
+    <Card
+      onPress={hasLists ? () => router.navigate({ pathname: '/next-tier', params }) : undefined}
+    >
       <Row isSpread>
         <Text variant="bodyStrong">
           Sailings at the next tier ({formatNumber(comparison.step.nextTier.minPoints)})

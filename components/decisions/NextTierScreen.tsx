@@ -135,7 +135,7 @@ export function NextTierScreen({ cruise }: { cruise: Cruise }): ReactNode {
                   </Row>
                 }
                 onPress={() =>
-                  router.push({ pathname: '/tier-changes', params: { ...params, kind } })
+                  router.navigate({ pathname: '/tier-changes', params: { ...params, kind } })
                 }
               />
             );

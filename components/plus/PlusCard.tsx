@@ -62,7 +62,7 @@ export function PlusCard(): ReactNode {
               ? 'Your saved sailings stay. Renew to save more.'
               : 'Unlimited saves and shared links'
           }
-          onPress={() => router.push('/paywall')}
+          onPress={() => router.navigate('/paywall')}
         />
       )}
     </Card>

@@ -31,7 +31,7 @@ function EntryRow({ entry, previous }: EntryRowProps): ReactNode {
   return (
     <Touchable
       accessibilityHint="Edits this entry"
-      onPress={() => router.push({ pathname: '/log-points', params })}
+      onPress={() => router.navigate({ pathname: '/log-points', params })}
       style={styles.row}
     >
       <View style={styles.rowText}>

@@ -25,7 +25,7 @@ function UpcomingRemindersRow(): ReactNode {
       icon="notifications"
       title="Upcoming reminders"
       subtitle={status === 'granted' ? nextText : 'Notifications are off'}
-      onPress={() => router.push('/reminders')}
+      onPress={() => router.navigate('/reminders')}
     />
   );
 }

@@ -30,7 +30,7 @@ export function ResultsHeader({ count, sortKey, sortKeys }: ResultsHeaderProps):
   return (
     <View>
       <Row isSpread isWrapping gap={0} style={styles.line}>
-        <Text role="heading" aria-live="polite" variant="heading">
+        <Text role="heading" variant="heading">
           {formatCount(count, 'sailing')}
         </Text>
         <Touchable

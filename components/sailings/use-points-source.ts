@@ -1,3 +1,6 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { useState } from 'react';
+
 import { useCatalog } from '@/lib/catalog/hooks';
 import {
   resolvePointsSource,
@@ -17,6 +20,7 @@ export function useSourceContext(): SourceContext {
   return { records: { cruises, pointEntries, certificates }, catalog, today };
 }
 
+/** The result keeps its identity while points are logged on another cruise. */
 export function usePointsSource({
   cruiseId,
   certificateId,
@@ -24,5 +28,9 @@ export function usePointsSource({
   tierId,
 }: PointsParams): PointsSource {
   const context = useSourceContext();
-  return resolvePointsSource({ cruiseId, certificateId, chartId, tierId }, context);
+  const source = resolvePointsSource({ cruiseId, certificateId, chartId, tierId }, context);
+  const [previous, setPrevious] = useState(source);
+  if (replaceEqualDeep(previous, source) === previous) return previous;
+  setPrevious(source);
+  return source;
 }

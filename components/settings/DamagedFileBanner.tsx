@@ -14,7 +14,7 @@ export function DamagedFileBanner(): ReactNode {
       tone="warning"
       title="Check your latest entries"
       message="A saved file couldn’t be read and was set aside. If something is missing, enter it again or import a backup."
-      action={{ label: 'Go to backups', onPress: () => router.push('/settings/backup') }}
+      action={{ label: 'Go to backups', onPress: () => router.navigate('/settings/backup') }}
       onDismiss={() => setIsDismissed(true)}
     />
   );

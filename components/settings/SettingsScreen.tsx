@@ -29,7 +29,7 @@ function RemindersRow(): ReactNode {
       iconColor={isBlocked ? colors.warning : colors.accent}
       title="Reminders"
       subtitle={isBlocked ? 'Notifications are off' : countText}
-      onPress={() => router.push('/settings/reminders')}
+      onPress={() => router.navigate('/settings/reminders')}
     />
   );
 }
@@ -42,7 +42,7 @@ function SyncRow(): ReactNode {
       iconColor={color}
       title={title}
       subtitle={detail}
-      onPress={() => router.push('/settings/sync')}
+      onPress={() => router.navigate('/settings/sync')}
     />
   );
 }
@@ -60,13 +60,13 @@ export function SettingsScreen(): ReactNode {
             icon="phone-portrait"
             title="Lock screen"
             subtitle={isLockScreenEnabled ? 'Shows your points' : 'Off'}
-            onPress={() => router.push('/settings/lock-screen')}
+            onPress={() => router.navigate('/settings/lock-screen')}
           />
           <ListRow
             icon="location"
             title="Casino finder"
             subtitle="The deck on each ship"
-            onPress={() => router.push('/casinos')}
+            onPress={() => router.navigate('/casinos')}
           />
           <CatalogRow />
         </ListGroup>
@@ -77,14 +77,14 @@ export function SettingsScreen(): ReactNode {
           <ListRow
             icon="archive"
             title="Backup and export"
-            onPress={() => router.push('/settings/backup')}
+            onPress={() => router.navigate('/settings/backup')}
           />
           <ListRow
             icon="trash"
             iconColor={colors.danger}
             title="Delete all data"
             titleColor={colors.danger}
-            onPress={() => router.push('/settings/delete-data')}
+            onPress={() => router.navigate('/settings/delete-data')}
           />
         </ListGroup>
       </Section>
@@ -94,7 +94,7 @@ export function SettingsScreen(): ReactNode {
             icon="information-circle"
             iconColor={colors.textSecondary}
             title="About Tidemark"
-            onPress={() => router.push('/about')}
+            onPress={() => router.navigate('/about')}
           />
         </ListGroup>
       </Section>

@@ -32,7 +32,7 @@ export function TierExplorerScreen({ cruise }: { cruise: Cruise }): ReactNode {
           message={`${availability.description} Scan your offer code on board to confirm your tier.`}
           action={{
             label: 'Scan offer code',
-            onPress: () => router.push({ pathname: '/scan', params }),
+            onPress: () => router.navigate({ pathname: '/scan', params }),
           }}
         />
       ) : (

@@ -8,6 +8,7 @@ import {
   type CertificateSummary,
   type MissingCertificate,
 } from './certificates';
+import { compareKeys } from './compare';
 import {
   addDays,
   formatShortDate,
@@ -133,7 +134,7 @@ export function listReminders(
     ...createChartReminders(catalog, today),
   ]
     .filter(({ kind, date }) => date >= today && !disabledKinds.includes(kind))
-    .sort((a, b) => a.fireAt - b.fireAt || (a.id < b.id ? -1 : 1));
+    .sort((a, b) => a.fireAt - b.fireAt || compareKeys(a.id, b.id));
 }
 
 /** Keeps the order of `reminders`. */
