@@ -13,7 +13,9 @@ const PHONES = [
   { width: 390, height: 844, top: 47, bottom: 34 },
   { width: 320, height: 568, top: 20, bottom: 0 },
 ];
-const MAX_FULL_HEIGHT = 2_600;
+const FONT_SCALE = process.env.FONT_SCALE ? Number(process.env.FONT_SCALE) : undefined;
+const OUTPUT_DIRECTORY = FONT_SCALE ? 'screenshots/large-text' : 'screenshots';
+const MAX_FULL_HEIGHT = 2_600 * (FONT_SCALE ?? 1);
 const SETTLE_MS = 400;
 
 const scenarios: Scenario[] = readdirSync(SCENARIO_DIRECTORY).flatMap(
@@ -34,14 +36,14 @@ function measureScrollOverflow(page: Page) {
 async function capture(page: Page, file: string, width: number, height: number) {
   await page.setViewportSize({ width, height });
   await page.waitForTimeout(SETTLE_MS);
-  await page.screenshot({ path: `screenshots/${file}.png` });
+  await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${file}.png` });
 }
 
 for (const scenario of scenarios) {
   test(scenario.name, async ({ page }) => {
     const pageErrors: Error[] = [];
     page.on('pageerror', (error) => pageErrors.push(error));
-    await openApp(page, scenario);
+    await openApp(page, { ...scenario, fontScale: FONT_SCALE });
     await scenario.prepare?.(page);
 
     for (const { width, height, top, bottom } of PHONES) {

@@ -3,6 +3,8 @@ import type { SyncUnavailableReason } from '@/lib/services/sync-store';
 
 export interface PreviewSetup extends DeviceSetup {
   apiUrl?: string;
+  /** The phone's text size setting, where 2 is 200%. */
+  fontScale?: number;
   syncFailure?: SyncUnavailableReason;
 }
 

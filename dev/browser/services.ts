@@ -5,6 +5,7 @@ import type { Services } from '@/lib/services/services';
 
 import { BrowserDatePicker } from './DatePicker';
 import { openBrowserFileStore } from './file-store';
+import { emulateFontScale } from './font-scale';
 import type { PreviewSetup } from './preview-setup';
 import { browserSharing } from './sharing';
 import { createBrowserSyncStore } from './sync-store';
@@ -19,6 +20,7 @@ export async function createBrowserServices(): Promise<Services> {
   document.head.insertAdjacentHTML('beforeend', `<style>${PHONE_STYLES}</style>`);
 
   const setup: PreviewSetup = window.previewSetup ?? {};
+  if (setup.fontScale !== undefined) emulateFontScale(setup.fontScale);
   const fileStore = await openBrowserFileStore();
   const isFirstLaunch = (await fileStore.listNames('device')).length === 0;
   if (window.previewSetup && isFirstLaunch) await seedFiles(fileStore, setup);
