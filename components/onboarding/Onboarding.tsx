@@ -1,5 +1,13 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import {
+  AccessibilityInfo,
+  BackHandler,
+  Platform,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -62,6 +70,8 @@ export function Onboarding(): ReactNode {
   const permission = useNotificationPermission();
   const savePreferences = useSavePreferences();
   const pagerRef = useRef<ScrollView>(null);
+  // Set while the pager animates to a page, since it passes the offsets of other pages.
+  const targetIndexRef = useRef<number | null>(null);
   const [pageIndex, setPageIndex] = useState(0);
   const isLastPage = pageIndex === LAST_INDEX;
 
@@ -69,10 +79,29 @@ export function Onboarding(): ReactNode {
     pagerRef.current?.scrollTo({ x: pageIndex * width, animated: !isMotionReduced });
   }, [pageIndex, width, isMotionReduced]);
 
+  function showPage(index: number): void {
+    targetIndexRef.current = index;
+    setPageIndex(index);
+    const page = PAGES[index];
+    if (page) AccessibilityInfo.announceForAccessibility(`${page.title}. ${page.message}`);
+  }
+
   function handleScroll(offset: number): void {
     const nearestIndex = Math.round(offset / width);
-    if (Math.abs(offset - nearestIndex * width) < 1) setPageIndex(nearestIndex);
+    if (Math.abs(offset - nearestIndex * width) >= 1) return;
+    if (targetIndexRef.current === null) setPageIndex(nearestIndex);
+    else if (targetIndexRef.current === nearestIndex) targetIndexRef.current = null;
   }
+
+  const handleBackPress = useEffectEvent(() => {
+    if (pageIndex > 0) showPage(pageIndex - 1);
+    return pageIndex > 0;
+  });
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
+    return () => subscription.remove();
+  }, []);
 
   const finishOnboarding = (): Promise<boolean> => savePreferences({ hasOnboarded: true });
 
@@ -86,7 +115,7 @@ export function Onboarding(): ReactNode {
       <Row isSpread style={styles.header}>
         <Wordmark variant="heading" />
         {!isLastPage && (
-          <Button label="Skip" variant="plain" isCompact onPress={() => setPageIndex(LAST_INDEX)} />
+          <Button label="Skip" variant="plain" isCompact onPress={() => showPage(LAST_INDEX)} />
         )}
       </Row>
       <ScrollView
@@ -95,6 +124,7 @@ export function Onboarding(): ReactNode {
         pagingEnabled
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={16}
+        onScrollBeginDrag={() => (targetIndexRef.current = null)}
         onScroll={({ nativeEvent }) => handleScroll(nativeEvent.contentOffset.x)}
       >
         {PAGES.map((page, index) => (
@@ -115,7 +145,7 @@ export function Onboarding(): ReactNode {
             onPress={() => permission.request().then(finishOnboarding)}
           />
         ) : (
-          <Button label="Continue" onPress={() => setPageIndex(pageIndex + 1)} />
+          <Button label="Continue" onPress={() => showPage(pageIndex + 1)} />
         )}
         <View style={styles.secondary}>
           {isLastPage ? (

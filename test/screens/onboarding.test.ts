@@ -1,9 +1,16 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Dimensions, Platform } from 'react-native';
 
 import { press, renderApp } from '@/test/support/render-app';
 
 const renderFirstLaunch = (path = '/') =>
   renderApp({ path, preferences: { hasOnboarded: false }, notificationPermission: 'undetermined' });
+
+function scrollPager(x: number) {
+  fireEvent.scroll(screen.UNSAFE_getByProps({ pagingEnabled: true }), {
+    nativeEvent: { contentOffset: { x, y: 0 } },
+  });
+}
 
 test('the first page explains manual logging and states the independence', async () => {
   await renderFirstLaunch();
@@ -39,3 +46,31 @@ test('a link into a tab opens onboarding first', async () => {
 
   expect(app.getPathname()).toBe('/onboarding');
 });
+
+test('a swipe changes the page', async () => {
+  await renderFirstLaunch();
+
+  scrollPager(Dimensions.get('window').width);
+
+  expect(screen.getByLabelText('Page 2 of 3')).toBeOnTheScreen();
+});
+
+test('the first frame of the page animation does not undo Continue', async () => {
+  await renderFirstLaunch();
+  await press('Continue');
+
+  scrollPager(0.5);
+
+  expect(screen.getByLabelText('Page 2 of 3')).toBeOnTheScreen();
+});
+
+if (Platform.OS === 'android') {
+  test('the system back button returns to the previous page', async () => {
+    await renderFirstLaunch();
+    await press('Continue');
+
+    act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+
+    expect(screen.getByLabelText('Page 1 of 3')).toBeOnTheScreen();
+  });
+}
