@@ -1,26 +1,26 @@
-import { createContext, useContext, useState, type ReactNode } from 'react';
+import { createContext, useContext, useEffect, useState, type ReactNode } from 'react';
 import { createStore, useStore, type StoreApi } from 'zustand';
 
 import { EMPTY_FILTERS, type FilterSet } from '@/lib/domain/sailings/filter-set';
-import type { SharedFilters } from '@/lib/domain/sailings/shared-link';
 import type { SortKey } from '@/lib/domain/sailings/sorting';
+import type { Preferences } from '@/lib/records/preferences';
+import { useStorage } from '@/lib/records/storage';
+import { useServices } from '@/lib/services/services';
 
-/** What the user has chosen in the Sailings browser. It lasts until the app closes. */
+/** What the user has chosen in the Sailings browser. Only `pendingLink` outlasts the app. */
 export interface BrowserState {
   filters: FilterSet;
   sortKey: SortKey;
   isLockedShown: boolean;
-  /** A shared link whose filters wait for onboarding, for Plus or for the chart to load. */
-  pendingLink: (SharedFilters & { hasOfferedPlus: boolean }) | null;
+  pendingLink: Preferences['pendingLink'];
   /** What the last shared link held that was left out. */
   ignoredValues: readonly string[];
 }
 
-const INITIAL_STATE: BrowserState = {
+const INITIAL_STATE: Omit<BrowserState, 'pendingLink'> = {
   filters: EMPTY_FILTERS,
   sortKey: 'date',
   isLockedShown: false,
-  pendingLink: null,
   ignoredValues: [],
 };
 
@@ -46,6 +46,24 @@ export function useFilters(): FilterSet {
 }
 
 export function BrowserStoreProvider({ children }: { children: ReactNode }): ReactNode {
-  const [store] = useState(() => createStore(() => INITIAL_STATE));
+  const { errorReporter } = useServices();
+  const { preferencesStore } = useStorage();
+  const [store] = useState(() =>
+    createStore<BrowserState>(() => ({
+      ...INITIAL_STATE,
+      pendingLink: preferencesStore.getState().pendingLink,
+    })),
+  );
+  const pendingLink = useStore(store, (state) => state.pendingLink);
+
+  // A pending purchase can take days. If the write fails, the link still opens in this launch.
+  useEffect(() => {
+    preferencesStore
+      .update((current) =>
+        current.pendingLink === pendingLink ? current : { ...current, pendingLink },
+      )
+      .catch(errorReporter.report);
+  }, [pendingLink, preferencesStore, errorReporter]);
+
   return <BrowserStoreContext value={store}>{children}</BrowserStoreContext>;
 }

@@ -7,6 +7,7 @@ import type { FilterSet } from '@/lib/domain/sailings/filter-set';
 import {
   createSharedLink,
   dropUnknownValues,
+  extractSharedLink,
   MAX_LINK_LENGTH,
   parseSharedLink,
 } from '@/lib/domain/sailings/shared-link';
@@ -27,7 +28,7 @@ export function useReceiveLink(): (text: string) => void {
   return (text) => {
     const result = parseSharedLink(text);
     if (result.status === 'valid') {
-      setBrowserState({ pendingLink: { ...result, hasOfferedPlus: false } });
+      setBrowserState({ pendingLink: { url: extractSharedLink(text), hasOfferedPlus: false } });
     } else {
       dialogs.alert('No link to open', LINK_PROBLEMS[result.status]);
     }
@@ -53,10 +54,12 @@ export function useApplyPendingLink(chartSailings: ChartSailings): void {
 
   useEffect(() => {
     if (!pendingLink || !isPlus || chartSailings.status === 'loading') return;
+    const link = parseSharedLink(pendingLink.url);
+    if (link.status !== 'valid') return setBrowserState({ pendingLink: null });
     const { filters, ignoredValues } =
       chartSailings.status === 'ready'
-        ? dropUnknownValues(pendingLink, ships, chartSailings.sailings)
-        : pendingLink;
+        ? dropUnknownValues(link, ships, chartSailings.sailings)
+        : link;
     setBrowserState({ filters, ignoredValues, pendingLink: null });
   }, [pendingLink, isPlus, chartSailings, ships, setBrowserState]);
 

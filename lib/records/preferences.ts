@@ -13,6 +13,8 @@ export const preferencesSchema = z.object({
     .object({ plus: z.boolean(), expiresAt: timestampSchema.nullable() })
     .default({ plus: false, expiresAt: null }),
   hasHadPlus: z.boolean().default(false),
+  /** A shared link whose filters wait for onboarding, for Plus or for the chart to load. */
+  pendingLink: z.object({ url: z.string(), hasOfferedPlus: z.boolean() }).nullable().default(null),
   lastSyncedAt: timestampSchema.nullable().default(null),
 });
 

@@ -79,6 +79,34 @@ test('a link that arrives before onboarding opens after it', async () => {
   expect(listShownShips()).toEqual(['Anthem', 'Voyager']);
 });
 
+test('a link that waits for onboarding survives a relaunch', async () => {
+  const app = await launchWithLink(ALASKA_LINK, { preferences: { ...PLUS, hasOnboarded: false } });
+
+  await app.relaunch();
+  await press('Skip');
+  await press('Not now');
+
+  expect(listShownShips()).toEqual(['Anthem', 'Voyager']);
+});
+
+test('a link that waits for Plus survives a relaunch', async () => {
+  const app = await launchWithLink(ALASKA_LINK);
+
+  await app.relaunch('/sailings');
+  await press('Open with Plus');
+  await press(/^Subscribe/);
+
+  expect(listShownShips()).toEqual(['Anthem', 'Voyager']);
+});
+
+test('a link that has opened does not open again after a relaunch', async () => {
+  const app = await launchWithLink(ALASKA_LINK, { preferences: PLUS });
+
+  await app.relaunch('/sailings');
+
+  expect(listShownShips()).toEqual(ALL_SHIPS);
+});
+
 test('a link that arrives on another screen returns to the browser', async () => {
   const app = await renderSailings({ path: '/saved', preferences: PLUS });
 

@@ -65,6 +65,11 @@ function applyParam(filters: FilterSet, key: string, value: string): FilterSet |
   return null;
 }
 
+/** Returns the first shared link in `text` without the message around it, or ''. */
+export function extractSharedLink(text: string): string {
+  return LINK_PATTERN.exec(text)?.[0] ?? '';
+}
+
 /** Reads the first shared link in `text`, which can be a whole message. Never throws. */
 export function parseSharedLink(text: string): LinkParseResult {
   const match = LINK_PATTERN.exec(text);
