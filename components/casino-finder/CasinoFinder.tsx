@@ -8,6 +8,7 @@ import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { colors } from '@/constants/theme';
 import { groupByClass, searchShips } from '@/lib/domain/casinos';
+import { formatShipClass } from '@/lib/domain/catalog';
 import { groupCruises } from '@/lib/domain/cruises';
 import { useRecords } from '@/lib/records/hooks';
 import { useToday } from '@/lib/services/time';
@@ -37,7 +38,7 @@ export function CasinoFinder({ shipId }: { shipId?: string }): ReactNode {
       />
       {featuredShip && query === '' && <CasinoCard ship={featuredShip} />}
       {groups.map(({ shipClass, ships: classShips }) => (
-        <Section key={shipClass} title={`${shipClass} class`}>
+        <Section key={shipClass} title={formatShipClass(shipClass)}>
           <ListGroup>
             {classShips.map((ship) => (
               <CasinoRow key={ship.id} ship={ship} />

@@ -9,7 +9,12 @@ import { ShipBackdrop } from '@/components/ui/ShipBackdrop';
 import { Text } from '@/components/ui/Text';
 import { colors, spacing } from '@/constants/theme';
 import { useCatalog } from '@/lib/catalog/hooks';
-import { getShipName, type Departure } from '@/lib/domain/catalog';
+import {
+  formatShipClass,
+  getShipName,
+  UNKNOWN_CATEGORY,
+  type Departure,
+} from '@/lib/domain/catalog';
 import { formatWeekdayDate } from '@/lib/domain/dates';
 import { formatCount } from '@/lib/domain/format';
 import { hasDeparted } from '@/lib/domain/sailings/listings';
@@ -30,14 +35,20 @@ export function SailingHero({ sailing }: { sailing: Departure }): ReactNode {
   const { ships } = useCatalog();
   const today = useToday();
   const calendarBadge = useCalendarBadge(sailing);
-  const { sailDate, nights } = sailing;
+  const { sailDate, nights, shipClass, region } = sailing;
+  const categories = [
+    shipClass !== UNKNOWN_CATEGORY && formatShipClass(shipClass),
+    region !== UNKNOWN_CATEGORY && region,
+  ].filter(Boolean);
   return (
     <Card style={styles.hero}>
-      <ShipBackdrop shipClass={sailing.shipClass} />
+      <ShipBackdrop shipClass={shipClass} />
       <View style={styles.lines}>
-        <Text variant="overline" color={colors.textOnGradient}>
-          {sailing.shipClass} class · {sailing.region}
-        </Text>
+        {categories.length > 0 && (
+          <Text variant="overline" color={colors.textOnGradient}>
+            {categories.join(' · ')}
+          </Text>
+        )}
         <Text role="heading" variant="heading">
           {getShipName(ships, sailing.shipId)}
         </Text>

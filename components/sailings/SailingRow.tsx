@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { cabinColors, colors, sizes, spacing } from '@/constants/theme';
 import { useCatalog } from '@/lib/catalog/hooks';
-import { getShipName, type Departure } from '@/lib/domain/catalog';
+import { getShipName, UNKNOWN_CATEGORY, type Departure } from '@/lib/domain/catalog';
 import { formatCount } from '@/lib/domain/format';
 import { getPortCity } from '@/lib/domain/sailings/filter-set';
 import { describeReward, type Reward } from '@/lib/domain/sailings/listings';
@@ -86,7 +86,8 @@ export function SailingRow({
             {getShipName(ships, sailing.shipId)}
           </Text>
           <Text variant="detail">
-            {formatCount(sailing.nights, 'night')} · {sailing.region}
+            {formatCount(sailing.nights, 'night')}
+            {sailing.region !== UNKNOWN_CATEGORY && ` · ${sailing.region}`}
           </Text>
           <View style={styles.port}>
             <Text variant="detail" color={colors.textSecondary}>

@@ -83,6 +83,14 @@ export function parseChartId(chartId: string): { month: CalendarMonth; series: s
   return { month: `20${chartId.slice(0, 2)}-${chartId.slice(2, 4)}`, series: chartId.slice(4) };
 }
 
+/** The class and the region that the server gives to a ship or an itinerary that it does not know. */
+export const UNKNOWN_CATEGORY = 'Other';
+
+/** `Oasis class`, or `Other ships` for `UNKNOWN_CATEGORY`. */
+export function formatShipClass(shipClass: string): string {
+  return shipClass === UNKNOWN_CATEGORY ? 'Other ships' : `${shipClass} class`;
+}
+
 /** `Wonder` for `Wonder of the Seas`. */
 export function shortenShipName(shipName: string): string {
   return shipName.replace(' of the Seas', '');

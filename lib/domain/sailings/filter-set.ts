@@ -1,5 +1,5 @@
 import { CABIN_LABELS, type CabinType } from '../cabins';
-import { getShipName, type Ship } from '../catalog';
+import { formatShipClass, getShipName, UNKNOWN_CATEGORY, type Ship } from '../catalog';
 import { formatMonth } from '../dates';
 import { formatCount } from '../format';
 
@@ -97,7 +97,8 @@ export function formatFilterValue(
   ships: readonly Ship[],
 ): string {
   if (key === 'ship') return getShipName(ships, value);
-  if (key === 'class') return `${value} class`;
+  if (key === 'class') return formatShipClass(value);
+  if (key === 'region' && value === UNKNOWN_CATEGORY) return 'Other regions';
   if (key === 'cabinType') return CABIN_LABELS[value as CabinType];
   if (key === 'month') return formatMonth(value);
   if (key === 'nights') return formatCount(Number(value), 'night');
