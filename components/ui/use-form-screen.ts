@@ -1,4 +1,5 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+// The resolver named for zod would bundle zod 4 and all of its locales.
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef } from 'react';
@@ -16,7 +17,7 @@ import { useServices } from '@/lib/services/services';
 import { closeScreen } from './ScreenHeader';
 
 interface FormScreenOptions<Input extends FieldValues, Output extends FieldValues> {
-  schema: z.ZodType<Output, z.ZodTypeDef & { typeName: string }, Input>;
+  schema: z.ZodType<Output, z.ZodTypeDef, Input>;
   defaultValues: DefaultValues<Input>;
   /** Resolves to true when the values are stored. On false the form stays open and keeps them. */
   onSave(values: Output): Promise<boolean>;
@@ -41,7 +42,10 @@ export function useFormScreen<Input extends FieldValues, Output extends FieldVal
 }: FormScreenOptions<Input, Output>): FormScreenState<Input, Output> {
   const { dialogs } = useServices();
   const navigation = useNavigation();
-  const form = useForm<Input, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
+  const form = useForm<Input, unknown, Output>({
+    resolver: standardSchemaResolver(schema),
+    defaultValues,
+  });
   const { isDirty } = useFormState({ control: form.control });
   const statusRef = useRef<'editing' | 'saving' | 'done'>('editing');
 
