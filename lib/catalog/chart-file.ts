@@ -32,23 +32,31 @@ export function getChartFileName(chart: Pick<Chart, 'id' | 'revision'>): string 
 }
 
 /** Collects distinct values. `add` returns the index of `value` in `values`. */
-function createValueTable<T>(): { values: T[]; add(value: T): number } {
+function createValueTable<T>(getKey: (value: T) => string): { values: T[]; add(value: T): number } {
   const values: T[] = [];
   const indexes = new Map<string, number>();
   return {
     values,
     add(value) {
-      const key = JSON.stringify(value);
-      const index = indexes.get(key) ?? values.push(value) - 1;
-      indexes.set(key, index);
+      const key = getKey(value);
+      let index = indexes.get(key);
+      if (index === undefined) {
+        index = values.push(value) - 1;
+        indexes.set(key, index);
+      }
       return index;
     },
   };
 }
 
+function getOfferKey(offer: Offer | null): string {
+  if (!offer) return '';
+  return `${offer.cabinType} ${offer.guestCount} ${offer.isGuarantee} ${offer.onboardCreditUsd}`;
+}
+
 export async function encodeChartFile(sailings: readonly Sailing[]): Promise<string> {
-  const offers = createValueTable<Offer | null>();
-  const offerLists = createValueTable<number[]>();
+  const offers = createValueTable(getOfferKey);
+  const offerLists = createValueTable((indexes: number[]) => indexes.join());
   const tuplesByDate = new Map<string, SailingTuple[]>();
   await visitInSlices(sailings, (sailing) => {
     const { shipId, shipClass, region, homePort, sailDate, nights, itinerary } = sailing;

@@ -1,12 +1,7 @@
 import type { Offer, Sailing } from '@/lib/domain/catalog';
 
-import {
-  chartRowSchema,
-  envelopeSchema,
-  sailingSchema,
-  type CatalogReply,
-  type ReplyChart,
-} from './reply-schema';
+import { isReplyChartRow, isReplySailing } from './reply-items';
+import { dateSchema, envelopeSchema, type CatalogReply, type ReplyChart } from './reply-schema';
 import { visitInSlices } from './slices';
 
 export interface CatalogUpdate extends Pick<
@@ -36,19 +31,39 @@ export async function parseReply(body: unknown): Promise<CatalogUpdate> {
     string,
     { offers: (Offer | null)[]; tierIndexes: Map<string, number> }
   >();
+  const validDates = new Set<string>();
 
-  await visitInSlices(sailings, (item) => {
-    const { chartMonth, chartFinal, ...sailing } = sailingSchema.parse(item);
-    const tierIndexes = getRequired(tierIndexesByChartId, 'chartId', sailing.chartId);
+  await visitInSlices(sailings, (item, index) => {
+    if (!isReplySailing(item)) throw new Error(`Catalog reply has an invalid sailings[${index}]`);
+    const { id, chartId, shipId, shipClass, region, homePort, sailDate, nights, itinerary } = item;
+    if (!validDates.has(sailDate)) validDates.add(dateSchema.parse(sailDate));
+    const tierIndexes = getRequired(tierIndexesByChartId, 'chartId', chartId);
     const offers = new Array<Offer | null>(tierIndexes.size).fill(null);
-    getRequired(sailingsByChartId, 'chartId', sailing.chartId).push({ ...sailing, offers });
-    rowTargets.set(sailing.id, { offers, tierIndexes });
+    getRequired(sailingsByChartId, 'chartId', chartId).push({
+      id,
+      chartId,
+      shipId,
+      shipClass,
+      region,
+      homePort,
+      sailDate,
+      nights,
+      itinerary,
+      offers,
+    });
+    rowTargets.set(id, { offers, tierIndexes });
   });
 
-  await visitInSlices(chartRows, (item) => {
-    const { sailingId, tierId, ...offer } = chartRowSchema.parse(item);
+  await visitInSlices(chartRows, (item, index) => {
+    if (!isReplyChartRow(item)) throw new Error(`Catalog reply has an invalid chartRows[${index}]`);
+    const { sailingId, tierId, cabinType, guestCount, isGuarantee, onboardCreditUsd } = item;
     const { offers, tierIndexes } = getRequired(rowTargets, 'sailingId', sailingId);
-    offers[getRequired(tierIndexes, 'tierId', tierId)] = offer;
+    offers[getRequired(tierIndexes, 'tierId', tierId)] = {
+      cabinType,
+      guestCount,
+      isGuarantee,
+      onboardCreditUsd,
+    };
   });
 
   return { ...header, sailingsByChartId };

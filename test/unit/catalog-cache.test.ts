@@ -138,10 +138,58 @@ test('a reply that omits a chart the device lacks is requested again without sin
 });
 
 const [ROW] = SECOND_REPLY.chartRows;
+const [SAILING] = SECOND_REPLY.sailings;
+
+test('fields that a later server adds are not stored', async () => {
+  const addField = (item) => ({ ...item, laterField: 1 });
+  const { ships, charts, sailings, chartRows } = FIRST_REPLY;
+
+  const { fileStore } = await createUpdatedCache(
+    addField({
+      ...FIRST_REPLY,
+      ships: ships.map(addField),
+      charts: charts.map(addField),
+      sailings: sailings.map(addField),
+      chartRows: chartRows.map(addField),
+    }),
+  );
+
+  expect(fileStore.files).toEqual((await createUpdatedCache()).fileStore.files);
+});
+
+test('a ship and a region that this release does not know are stored', async () => {
+  const input = { shipId: 'zenith', shipClass: 'Zenith', region: 'Antarctica' };
+  const { cache, catalog } = await createUpdatedCache(
+    buildCatalogReply({ charts: [{ sailings: [input] }] }),
+  );
+
+  expect(await cache.readSailings(catalog.charts[0])).toEqual([buildSailing(input)]);
+});
+
+test('offers that differ in one field stay distinct', async () => {
+  const offers = [{}, { guestCount: null }, { isGuarantee: true }, { onboardCreditUsd: 50 }];
+  const { cache, catalog } = await createUpdatedCache(
+    buildCatalogReply({ charts: [{ sailings: [{ offers }] }] }),
+  );
+
+  expect(await cache.readSailings(catalog.charts[0])).toEqual([buildSailing({ offers })]);
+});
+
+test.each([
+  ...Object.keys(ROW).map((field) => ['chartRows', field, ROW]),
+  ...Object.keys(SAILING)
+    .filter((field) => field !== 'chartMonth' && field !== 'chartFinal')
+    .map((field) => ['sailings', field, SAILING]),
+])('an item of %s without %s is refused with its index', async (name, field, item) => {
+  const reply = { ...SECOND_REPLY, [name]: [item, { ...item, [field]: undefined }] };
+
+  await expect(createUpdatedCache(reply)).rejects.toThrow(`invalid ${name}[1]`);
+});
 
 test.each([
   ['a body that is not a catalog', { message: 'Welcome aboard' }],
   ['an unknown cabin type', { ...SECOND_REPLY, chartRows: [{ ...ROW, cabinType: 'tent' }] }],
+  ['a row that is null', { ...SECOND_REPLY, chartRows: [null] }],
   ['a row of an unknown sailing', { ...SECOND_REPLY, chartRows: [{ ...ROW, sailingId: 'x' }] }],
   ['a row of an unknown tier', { ...SECOND_REPLY, chartRows: [{ ...ROW, tierId: 'x' }] }],
   ['a revision that is a path', buildCatalogReply({ charts: [{ revision: '../records' }] })],
