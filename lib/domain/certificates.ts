@@ -2,7 +2,7 @@ import { getChartId, getShipName, type CatalogSummary, type Tier } from './catal
 import { getDefaultChartId, resolveChart, type ChartResolution } from './cruise-chart';
 import { summarizeCruise } from './cruise-summary';
 import { getCruisePhase, type CruiseDates } from './cruises';
-import { addDays, countDays, getMonth, type CalendarDate } from './dates';
+import { addDays, countDays, getMonth, type CalendarDate, type Timestamp } from './dates';
 import { formatCount, formatUsd } from './format';
 import { findOfferCode } from './offer-code';
 import type { Certificate, Cruise, Records } from './records';
@@ -46,6 +46,8 @@ export interface MissingCertificate extends Deadline {
   cruise: Cruise;
   shipName: string;
   tier: Tier;
+  /** The last edit of the cruise or of its latest balance. */
+  updatedAt: Timestamp;
 }
 
 export function getDefaultExpiry(cruise: Pick<CruiseDates, 'disembarkDate'>): CalendarDate {
@@ -74,7 +76,7 @@ export function formatCertificateTitle({ certificate, tier }: CertificateSummary
 }
 
 /** The chart of the offer code, else the chart of `cruise`. With neither, no chart applies. */
-export function resolveCertificateChart(
+function resolveCertificateChart(
   { offerCode, expiresOn }: Pick<Certificate, 'offerCode' | 'expiresOn'>,
   cruise: Cruise | null,
   catalog: CatalogSummary,
@@ -159,10 +161,12 @@ export function listMissingCertificates(
     .filter((cruise) => !cruise.isCertificatePromptDismissed && !certifiedCruiseIds.has(cruise.id))
     .flatMap((cruise) => {
       const summary = summarizeCruise(cruise, records.pointEntries, catalog, today);
-      const { shipName, effectiveTier: tier } = summary;
-      return tier
-        ? { ...getDeadline(getDefaultExpiry(cruise), today), cruise, shipName, tier }
-        : [];
+      const { shipName, effectiveTier, entries } = summary;
+      // A confirmed code proves a certificate, also when the chart on the device lacks its tier.
+      const tier = effectiveTier ?? findTier(catalog.defaultTiers, cruise.confirmedTierId);
+      if (!tier) return [];
+      const updatedAt = Math.max(cruise.updatedAt, entries.at(-1)?.updatedAt ?? 0);
+      return { ...getDeadline(getDefaultExpiry(cruise), today), cruise, shipName, tier, updatedAt };
     })
     .sort((a, b) => a.daysLeft - b.daysLeft);
 }

@@ -45,10 +45,10 @@ function getCruiseRoute(cruise: Cruise): string {
   return `/cruises/${encodeURIComponent(cruise.id)}`;
 }
 
-/** A target created after its 4-day reminder gets one on the deadline itself. */
+/** A deadline whose `setAt` is after its 4-day reminder gets one on the last day. */
 function createDeadlineReminders(
   expiresOn: CalendarDate,
-  createdAt: Timestamp,
+  setAt: Timestamp,
   content: Omit<ReminderContent, 'title'>,
 ): DatedReminder[] {
   const createAdvanceReminder = (kind: ReminderKind, daysLeft: number): DatedReminder =>
@@ -58,15 +58,26 @@ function createDeadlineReminders(
     });
   const first = createAdvanceReminder('cert_10d', WARNING_DAYS_LEFT);
   const second = createAdvanceReminder('cert_4d', CRITICAL_DAYS_LEFT);
-  if (createdAt < second.fireAt) return [first, second];
-  return [createReminder('cert_deadline', expiresOn, { ...content, title: 'Last day to book' })];
+  if (setAt < second.fireAt) return [first, second];
+  // `setAt` can come from a clock that is ahead, so the advance reminders can still be due.
+  const last = createReminder('cert_deadline', expiresOn, {
+    ...content,
+    title: 'Last day to book',
+  });
+  return [first, second, last];
+}
+
+/** An edit of the record that holds the deadline can have moved it. */
+function getDeadlineSetAt({ certificate, cruise }: CertificateSummary): Timestamp {
+  const source = cruise && !certificate.isExpiryEdited ? cruise : certificate;
+  return Math.max(certificate.createdAt, source.updatedAt);
 }
 
 export function createCertificateReminders(summary: CertificateSummary): DatedReminder[] {
   const { certificate, cruise, shipName, expiresOn } = summary;
   const value = certificate.value === null ? '' : `${formatUsd(certificate.value)} `;
   const origin = shipName === null ? '' : ` from ${shipName}`;
-  return createDeadlineReminders(expiresOn, certificate.createdAt, {
+  return createDeadlineReminders(expiresOn, getDeadlineSetAt(summary), {
     targetId: certificate.id,
     subject: [formatCertificateTitle(summary), shipName].filter(Boolean).join(' · '),
     body: `Book your ${value}certificate${origin} by ${formatShortDate(expiresOn)}.`,
@@ -75,8 +86,8 @@ export function createCertificateReminders(summary: CertificateSummary): DatedRe
 }
 
 function createMissingCertificateReminders(missing: MissingCertificate): DatedReminder[] {
-  const { cruise, shipName, tier, expiresOn } = missing;
-  return createDeadlineReminders(expiresOn, cruise.createdAt, {
+  const { cruise, shipName, tier, expiresOn, updatedAt } = missing;
+  return createDeadlineReminders(expiresOn, updatedAt, {
     targetId: cruise.id,
     subject: `${formatTier(tier)} · ${shipName}`,
     body: `You reached the ${formatTier(tier)} on ${shipName}. Add your certificate and book by ${formatShortDate(expiresOn)}.`,

@@ -95,6 +95,14 @@ describe('the prompt for a missing certificate', () => {
     expect(listCertificatePrompts(records, catalog, today)).toHaveLength(expectedCount);
   });
 
+  test('appears for a confirmed tier that the chart lacks', () => {
+    const cruises = [buildCruise({ confirmedTierId: '10', offerCode: '2607C10' })];
+
+    expect(
+      listCertificatePrompts({ ...records, cruises, pointEntries: [] }, catalog, '2026-07-20'),
+    ).toMatchObject([{ tier: { minPoints: 400 } }]);
+  });
+
   test.each([
     ['without a tier', { pointEntries: [buildPointEntry({ balance: 799 })] }],
     ['once dismissed', { cruises: [buildCruise({ isCertificatePromptDismissed: true })] }],

@@ -76,6 +76,45 @@ describe('a certificate due August 11', () => {
   });
 });
 
+describe('a deadline that is set after its 4-day reminder gets one on the last day', () => {
+  const NOW = '2026-08-09T12:00';
+  const updatedAt = toTimestamp(NOW);
+
+  test.each([
+    [
+      'an edited expiry',
+      { cruises, certificates: [buildCertificate({ isExpiryEdited: true, updatedAt })] },
+    ],
+    [
+      'edited cruise dates',
+      { cruises: [buildCruise({ updatedAt })], certificates: [buildCertificate()] },
+    ],
+    ['a balance logged late', { cruises, pointEntries: [buildPointEntry({ updatedAt })] }],
+  ])('with %s', async (_name, records) => {
+    expect(describePending(await scheduleAt(NOW, records))).toEqual([
+      'cert_deadline Aug 11, 9:00 AM',
+    ]);
+  });
+
+  test('but not with an edit that leaves the deadline to the cruise', async () => {
+    const certificates = [buildCertificate({ updatedAt })];
+
+    expect(describePending(await scheduleAt(NOW, { cruises, certificates }))).toEqual([]);
+  });
+});
+
+test('a certificate from a phone whose clock is ahead keeps its advance reminders', async () => {
+  const certificates = [buildCertificate({ createdAt: toTimestamp('2027-07-12T10:00') })];
+
+  const notifier = await scheduleAt('2026-07-12T10:00', { cruises, certificates });
+
+  expect(describePending(notifier)).toEqual([
+    'cert_10d Aug 1, 9:00 AM',
+    'cert_4d Aug 7, 9:00 AM',
+    'cert_deadline Aug 11, 9:00 AM',
+  ]);
+});
+
 describe('redeem reminders', () => {
   test('only the evening one is set when 15:00 has passed', async () => {
     expect(describePending(await scheduleAt('2026-07-11T15:30', { cruises }))).toEqual([
