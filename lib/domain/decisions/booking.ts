@@ -30,8 +30,9 @@ export function listBookingOptions(
   sailing: Sailing,
   openCertificates: readonly CertificateSummary[],
 ): BookingOption[] {
-  return openCertificates.flatMap(({ certificate, chart, tiers, tier }) => {
-    if (!tier || chart?.id !== sailing.chartId) return [];
+  return openCertificates.flatMap(({ certificate, chart, expectedChartId, tiers, tier }) => {
+    // A chart that stands in has another month's cabins, which the certificate does not promise.
+    if (!tier || chart?.id !== sailing.chartId || chart.id !== expectedChartId) return [];
     const offer = sailing.offers[tiers.indexOf(tier)];
     return offer ? { certificate, sailing, tier, offer } : [];
   });
