@@ -4,6 +4,7 @@ import { putRecord, type Change } from './changes';
 import { countNights, createCruise } from './cruises';
 import { addDays, toLocalTimestamp, type CalendarDate, type Timestamp } from './dates';
 import { formatNumber } from './format';
+import { findOfferCode } from './offer-code';
 import { noteFieldSchema, optionalPointsFieldSchema } from './points-input';
 import type { Cruise } from './records';
 
@@ -66,7 +67,9 @@ export function getMovedDisembarkDate(
 
 export function editCruise(cruise: Cruise, fields: CruiseFields): Change[] {
   const { shipId, dates, pointsLimit, notes } = fields;
-  return [putRecord('cruises', { ...cruise, shipId, ...dates, pointsLimit, notes })];
+  // A confirmed tier belongs to its code's chart, which new dates must not replace.
+  const chartId = cruise.chartId ?? findOfferCode(cruise.offerCode ?? '')?.chartId ?? null;
+  return [putRecord('cruises', { ...cruise, shipId, ...dates, chartId, pointsLimit, notes })];
 }
 
 /** A past cruise can come with its final balance, which becomes its one entry. */
