@@ -4,6 +4,7 @@ import type { Chart, Sailing } from '@/lib/domain/catalog';
 import type { Timestamp } from '@/lib/domain/dates';
 import { timestampSchema } from '@/lib/domain/records';
 import { createDocumentFile } from '@/lib/records/document-file';
+import { removeFiles } from '@/lib/records/remove-files';
 import type { CatalogClient } from '@/lib/services/catalog-client';
 import type { FileStore } from '@/lib/services/file-store';
 
@@ -87,13 +88,6 @@ export function createCatalogCache(fileStore: FileStore, client: CatalogClient):
     }
   }
 
-  async function removeUnusedFiles(charts: Chart[]): Promise<void> {
-    const usedNames = charts.filter((chart) => chart.hasSailings).map(getChartFileName);
-    for (const name of await fileStore.listNames(CHART_DIRECTORY)) {
-      if (!usedNames.includes(name)) await fileStore.remove(`${CHART_DIRECTORY}/${name}`);
-    }
-  }
-
   async function applyUpdate({ now, neededChartIds }: UpdateOptions): Promise<StoredCatalog> {
     const previous = await load();
     const previousCharts = previous?.charts ?? [];
@@ -116,8 +110,9 @@ export function createCatalogCache(fileStore: FileStore, client: CatalogClient):
     const catalog = { version, nextChartDate, ships, fetchedAt: now, charts };
     // This write commits the update, so it follows the chart files and precedes their removal.
     await summaryFile.save(catalog);
+    const usedNames = charts.filter((chart) => chart.hasSailings).map(getChartFileName);
     // The next update removes whatever a failure leaves behind here.
-    await Promise.allSettled([removeUnusedFiles(charts)]);
+    await Promise.allSettled([removeFiles(fileStore, CHART_DIRECTORY, usedNames)]);
     return catalog;
   }
 

@@ -3,6 +3,7 @@ import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
+import { EXPORT_DIRECTORY } from '@/lib/services/file-store';
 import type { SharedFile, Sharing } from '@/lib/services/sharing';
 
 import { decodeFile } from './decode-file';
@@ -19,7 +20,8 @@ export const sharing: Sharing = {
 
   // The file stays in the cache: on Android the receiving app reads it after the sheet has closed.
   async shareFile({ name, mimeType, text }) {
-    const file = new File(Paths.cache, name);
+    const file = new File(Paths.cache, EXPORT_DIRECTORY, name);
+    file.parentDirectory.create({ idempotent: true });
     file.write(text);
     await shareAsync(file.uri, { mimeType, UTI: UNIFORM_TYPE_IDS[mimeType] });
   },

@@ -3,6 +3,8 @@ import { z } from 'zod';
 import { parseJson, readSchemaVersion } from '@/lib/domain/json';
 import type { FileStore } from '@/lib/services/file-store';
 
+import { removeFiles } from './remove-files';
+
 export class NewerVersionError extends Error {
   constructor(path: string, schemaVersion: number) {
     super(`${path} has schemaVersion=${schemaVersion}, which is newer than this release reads`);
@@ -15,6 +17,8 @@ export interface DocumentOptions<T> {
   path: string;
   schemaVersion: number;
   schema: z.ZodType<T, z.ZodTypeDef, unknown>;
+  /** Other directories that hold copies of the content, which `removeOldCopies` empties. */
+  copyDirectories?: readonly string[];
 }
 
 export interface LoadedDocument<T> {
@@ -28,7 +32,7 @@ export interface DocumentFile<T> {
   load(): Promise<LoadedDocument<T>>;
   /** Call `load` first, and do not overlap calls. */
   save(value: T): Promise<void>;
-  /** Removes the previous version and the archived damaged files. Do not overlap it with `save`. */
+  /** Removes the previous version, damaged files and other copies. Do not overlap it with `save`. */
   removeOldCopies(): Promise<void>;
 }
 
@@ -50,7 +54,7 @@ export function getArchiveDirectory(path: string): string {
  */
 export function createDocumentFile<T>(
   fileStore: FileStore,
-  { path, schemaVersion, schema }: DocumentOptions<T>,
+  { path, schemaVersion, schema, copyDirectories = [] }: DocumentOptions<T>,
 ): DocumentFile<T> {
   const envelopeSchema = z.object({
     schemaVersion: z.literal(schemaVersion),
@@ -127,9 +131,8 @@ export function createDocumentFile<T>(
 
     async removeOldCopies() {
       await fileStore.remove(nextPath);
-      for (const name of await fileStore.listNames(archiveDirectory)) {
-        await fileStore.remove(`${archiveDirectory}/${name}`);
-      }
+      for (const directory of [archiveDirectory, ...copyDirectories])
+        await removeFiles(fileStore, directory);
     },
   };
 }

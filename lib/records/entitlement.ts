@@ -25,7 +25,7 @@ export function cacheEntitlement(
 }
 
 /** Caches the store's answer now, on each foreground and on each change. */
-export function watchEntitlement(
+function watchEntitlement(
   { billing, errorReporter, lifecycle }: Pick<Services, 'billing' | 'errorReporter' | 'lifecycle'>,
   storage: AppStorage,
 ): Unsubscribe {

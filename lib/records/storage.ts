@@ -10,7 +10,7 @@ import {
   type Snapshot,
 } from '@/lib/domain/snapshot';
 import { getVisibleRecords } from '@/lib/domain/visible-records';
-import type { FileStore } from '@/lib/services/file-store';
+import { EXPORT_DIRECTORY, type FileStore } from '@/lib/services/file-store';
 
 import { openDocumentStore, type DocumentStore } from './document-store';
 import { preferencesSchema, type Preferences } from './preferences';
@@ -42,7 +42,12 @@ export async function openStorage(fileStore: FileStore): Promise<AppStorage> {
   const [snapshotStore, preferencesStore] = await Promise.all([
     openDocumentStore(
       fileStore,
-      { path: RECORDS_PATH, schemaVersion: SCHEMA_VERSION, schema: snapshotSchema },
+      {
+        path: RECORDS_PATH,
+        schemaVersion: SCHEMA_VERSION,
+        schema: snapshotSchema,
+        copyDirectories: [EXPORT_DIRECTORY],
+      },
       EMPTY_SNAPSHOT,
     ),
     openDocumentStore(

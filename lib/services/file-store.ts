@@ -1,3 +1,6 @@
+/** The copies that the share sheet hands to other apps. The system can purge them. */
+export const EXPORT_DIRECTORY = 'exports';
+
 /**
  * Text files in the app's private storage. Paths are relative, such as `records/records.a.json`.
  * The system backs up `records/`; `catalog/` and `device/` stay on the device.

@@ -3,7 +3,9 @@ import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
+import { fileStore } from '@/lib/native/file-store';
 import { sharing } from '@/lib/native/sharing';
+import { openStorage } from '@/lib/records/storage';
 
 import { enforceStrictFileDecoding } from './support/strict-file-decoding';
 
@@ -27,6 +29,16 @@ test('a shared file has its name, content and type', async () => {
   expect(new File(uri).name).toBe('cruises.csv');
   expect(await new File(uri).text()).toBe('Ship\r\nWonder');
   expect(options).toEqual({ mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' });
+});
+
+test('a shared file is removed with the old copies of the records', async () => {
+  await sharing.shareFile({ name: 'backup.json', mimeType: 'application/json', text: '{}' });
+  const { snapshotStore } = await openStorage(fileStore);
+
+  await snapshotStore.removeOldCopies();
+
+  const [uri] = jest.mocked(shareAsync).mock.lastCall!;
+  expect(new File(uri).exists).toBe(false);
 });
 
 test('a picked file gives its size in bytes and its text', async () => {

@@ -126,6 +126,14 @@ describe('Delete all data', () => {
     expect([...slow.fileStore.files.values()].join()).not.toContain('secret note');
   });
 
+  test('removes the files that the other phone exported', async () => {
+    const { fast, slow } = await openSyncedPhones();
+    await slow.fileStore.writeText('exports/tidemark-backup-2026-07-08.json', 'secret note');
+    await fast.reset();
+    await syncInOrder(fast, slow);
+    expect(await slow.fileStore.listNames('exports')).toEqual([]);
+  });
+
   test('keeps a cruise added later on an offline phone whose clock is behind', async () => {
     const { fast, slow } = await openSyncedPhones();
     await fast.reset();
