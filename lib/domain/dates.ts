@@ -9,14 +9,24 @@ export type Timestamp = number;
 
 const DATE_FORMAT = 'YYYY-MM-DD';
 const MONTH_FORMAT = 'YYYY-MM';
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+// Reading the fields by position is many times faster than moment's format parser.
+function getFields(date: CalendarDate): [year: number, monthIndex: number, day: number] {
+  return [Number(date.slice(0, 4)), Number(date.slice(5, 7)) - 1, Number(date.slice(8, 10))];
+}
 
 // UTC has no daylight-saving transitions, so every day is 24 hours long.
+function toUtcTimestamp(date: CalendarDate): Timestamp {
+  return Date.UTC(...getFields(date));
+}
+
 function parseDate(date: CalendarDate): moment.Moment {
-  return moment.utc(date, DATE_FORMAT, true);
+  return moment.utc(toUtcTimestamp(date));
 }
 
 export function isCalendarDate(text: string): boolean {
-  return parseDate(text).isValid();
+  return moment.utc(text, DATE_FORMAT, true).isValid();
 }
 
 /** Returns the date of `timestamp` in the device's time zone. */
@@ -26,16 +36,16 @@ export function toCalendarDate(timestamp: Timestamp): CalendarDate {
 
 /** Returns the instant of `hour`:00 on `date` in the device's time zone. */
 export function toLocalTimestamp(date: CalendarDate, hour: number): Timestamp {
-  return moment(date, DATE_FORMAT, true).hour(hour).valueOf();
+  return moment([...getFields(date), hour]).valueOf();
 }
 
 export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
-  return parseDate(date).add(dayCount, 'days').format(DATE_FORMAT);
+  return moment.utc(toUtcTimestamp(date) + dayCount * DAY_MS).format(DATE_FORMAT);
 }
 
 /** Returns a negative count when `end` is before `start`. */
 export function countDays(start: CalendarDate, end: CalendarDate): number {
-  return parseDate(end).diff(parseDate(start), 'days');
+  return (toUtcTimestamp(end) - toUtcTimestamp(start)) / DAY_MS;
 }
 
 export function getMonth(date: CalendarDate): CalendarMonth {
@@ -44,10 +54,6 @@ export function getMonth(date: CalendarDate): CalendarMonth {
 
 export function addMonths(month: CalendarMonth, monthCount: number): CalendarMonth {
   return parseDate(`${month}-01`).add(monthCount, 'months').format(MONTH_FORMAT);
-}
-
-export function countDaysInMonth(month: CalendarMonth): number {
-  return parseDate(`${month}-01`).daysInMonth();
 }
 
 /** `Jul 1, 2026` */

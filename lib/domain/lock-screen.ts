@@ -70,11 +70,18 @@ function createEntry(summary: CruiseSummary, date: CalendarDate): LockScreenEntr
   }
 }
 
-/** Every day of `cruise`, and the day after it. */
-function listChangeDates(cruise: Cruise): CalendarDate[] {
-  return Array.from({ length: countNights(cruise) + 2 }, (_, dayIndex) =>
-    addDays(cruise.sailDate, dayIndex),
-  );
+/** `today`, then each later day of `cruises` and the day after each, up to `MAX_ENTRY_COUNT`. */
+function listChangeDates(cruises: readonly Cruise[], today: CalendarDate): CalendarDate[] {
+  const { active, upcoming } = groupCruises(cruises, today);
+  const dates = [today];
+  let date = today;
+  for (const { sailDate, disembarkDate } of [...active, ...upcoming]) {
+    while (date <= disembarkDate && dates.length < MAX_ENTRY_COUNT) {
+      date = date < sailDate ? sailDate : addDays(date, 1);
+      dates.push(date);
+    }
+  }
+  return dates;
 }
 
 /** Follows the active cruise, else the next one, else the last one. Null without any cruise. */
@@ -83,17 +90,17 @@ export function getLockScreenState(
   catalog: CatalogSummary,
   today: CalendarDate,
 ): LockScreenState | null {
-  const futureDates = records.cruises
-    .filter((cruise) => cruise.disembarkDate >= today)
-    .flatMap(listChangeDates)
-    .filter((date) => date > today);
-  const dates = [...new Set([today, ...futureDates])].sort().slice(0, MAX_ENTRY_COUNT);
+  // Of the past cruises only the last can be shown, so the loop reads no other's records.
+  const groups = groupCruises(records.cruises, today);
+  const cruises = [...groups.past.slice(0, 1), ...groups.active, ...groups.upcoming];
+  const cruiseIds = new Set(cruises.map(({ id }) => id));
+  const pointEntries = records.pointEntries.filter(({ cruiseId }) => cruiseIds.has(cruiseId));
 
-  const entries = dates.flatMap((date) => {
-    const { active, upcoming, past } = groupCruises(records.cruises, date);
+  const entries = listChangeDates(cruises, today).flatMap((date) => {
+    const { active, upcoming, past } = groupCruises(cruises, date);
     const cruise = active[0] ?? upcoming[0] ?? past[0];
     if (!cruise) return [];
-    return createEntry(summarizeCruise(cruise, records.pointEntries, catalog, date), date);
+    return createEntry(summarizeCruise(cruise, pointEntries, catalog, date), date);
   });
   return entries.length > 0 ? { entries } : null;
 }
