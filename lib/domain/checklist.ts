@@ -22,7 +22,7 @@ import {
 const DAY_START_HOUR = 6;
 const BOARDING_END_HOUR = 18;
 
-export const MAX_ITEM_LENGTH = 200;
+const MAX_ITEM_LENGTH = 200;
 
 export const checklistItemFormSchema = z.object({
   text: z

@@ -22,7 +22,7 @@ export function getDefaultChartId(cruise: CruiseDates): string {
   return getChartId(getMonth(cruise.disembarkDate), series);
 }
 
-export function findNewestChart(charts: readonly Chart[], series: string): Chart | null {
+function findNewestChart(charts: readonly Chart[], series: string): Chart | null {
   const candidates = charts.filter((chart) => chart.series === series && chart.hasSailings);
   return candidates.sort((a, b) => compareKeys(b.month, a.month))[0] ?? null;
 }

@@ -109,7 +109,6 @@ export type Certificate = z.infer<typeof certificateSchema>;
 export type ChecklistPhase = (typeof CHECKLIST_PHASES)[number];
 export type ChecklistItem = z.infer<typeof checklistItemSchema>;
 export type SavedSailing = z.infer<typeof savedSailingSchema>;
-export type SavedOrder = z.infer<typeof savedOrderSchema>;
 
 /** A record before the store has assigned its `updatedAt`. */
 export type Draft<T extends SyncedRecord> = Omit<T, 'updatedAt'>;

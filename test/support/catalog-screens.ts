@@ -11,7 +11,7 @@ export const RECORDS_AT_2600 = { cruises: [buildCruise()], pointEntries: [buildP
 const ALASKA = { region: 'Alaska', homePort: 'Seattle, Washington', itinerary: 'Glacier Cruise' };
 
 /** At 2,600 points Icon is locked, and Anthem is the only cabin for one guest. */
-export const SAILINGS = [
+const SAILINGS = [
   {
     ...ALASKA,
     shipId: 'anthem',

@@ -29,8 +29,6 @@ export async function openPhone(
   };
 }
 
-export type Phone = Awaited<ReturnType<typeof openPhone>>;
-
 /** Array order is not part of a snapshot's meaning, so comparisons sort by id. */
 export function sortSnapshot(snapshot: Snapshot): Snapshot {
   return buildSnapshot(snapshot.resetAt, (name) =>

@@ -26,7 +26,7 @@ export interface CasinoYear {
 }
 
 /** A casino year runs from 1 April to 31 March. */
-export function getCasinoStartYear(date: CalendarDate): number {
+function getCasinoStartYear(date: CalendarDate): number {
   const year = Number(date.slice(0, 4));
   return date >= `${year}-04-01` ? year : year - 1;
 }

@@ -107,7 +107,7 @@ export function selectSavedChanges(
   return saves.flatMap(({ id }) => changeById.get(id) ?? []);
 }
 
-export function isImprovement({ kind }: SailingChange): boolean {
+function isImprovement({ kind }: SailingChange): boolean {
   return kind === 'added' || kind === 'upgraded' || kind === 'second_guest';
 }
 

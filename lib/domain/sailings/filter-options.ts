@@ -1,6 +1,7 @@
 import { getCabinRank, type CabinType } from '../cabins';
 import type { Ship } from '../catalog';
 
+import { compareKeys } from '../compare';
 import { countMatches, countOptions, type FilterIndex } from './filter-index';
 import {
   clearFilter,
@@ -36,7 +37,7 @@ export interface Loosening {
 function compareValues(key: OptionFilterKey, a: string, b: string): number {
   if (key === 'nights') return Number(a) - Number(b);
   if (key === 'cabinType') return getCabinRank(a as CabinType) - getCabinRank(b as CabinType);
-  return a < b ? -1 : Number(a > b);
+  return compareKeys(a, b);
 }
 
 function isValueSelected(filters: FilterSet, key: OptionFilterKey, value: string): boolean {

@@ -1,4 +1,5 @@
 import { getCabinRank } from '../cabins';
+import { compareKeys } from '../compare';
 import { getMonth, type CalendarMonth } from '../dates';
 
 import type { Listing, Standing } from './listings';
@@ -49,7 +50,7 @@ export function sortListings(listings: readonly Listing[], sortKey: SortKey): re
   if (sortKey === 'date') return listings;
   // Every sort value has few distinct values, so grouping costs less than comparing listings.
   const groups = groupListings(listings, SORT_VALUE_GETTERS[sortKey]);
-  const sortedGroups = [...groups].sort((a, b) => (a[0] < b[0] ? -1 : 1)).map((entry) => entry[1]);
+  const sortedGroups = [...groups].sort((a, b) => compareKeys(a[0], b[0])).map((entry) => entry[1]);
   return new Array<Listing>().concat(...sortedGroups);
 }
 
