@@ -5,6 +5,7 @@ import type { Timestamp } from '@/lib/domain/dates';
 import { timestampSchema } from '@/lib/domain/records';
 import { createDocumentFile } from '@/lib/records/document-file';
 import { removeFiles } from '@/lib/records/remove-files';
+import { createTaskQueue } from '@/lib/records/task-queue';
 import type { CatalogClient } from '@/lib/services/catalog-client';
 import type { FileStore } from '@/lib/services/file-store';
 
@@ -56,7 +57,7 @@ export function createCatalogCache(fileStore: FileStore, client: CatalogClient):
     schema: storedCatalogSchema,
   });
   const unreadableNames = new Set<string>();
-  let queue: Promise<unknown> = Promise.resolve();
+  const enqueue = createTaskQueue();
 
   async function load(): Promise<StoredCatalog | null> {
     return (await summaryFile.load()).value;
@@ -119,11 +120,7 @@ export function createCatalogCache(fileStore: FileStore, client: CatalogClient):
   return {
     load,
 
-    update(options) {
-      const result = queue.then(() => applyUpdate(options));
-      queue = Promise.allSettled([result]);
-      return result;
-    },
+    update: (options) => enqueue(() => applyUpdate(options)),
 
     async readSailings(chart) {
       try {

@@ -50,8 +50,7 @@ function createValueTable<T>(getKey: (value: T) => string): { values: T[]; add(v
 }
 
 function getOfferKey(offer: Offer | null): string {
-  if (!offer) return '';
-  return `${offer.cabinType} ${offer.guestCount} ${offer.isGuarantee} ${offer.onboardCreditUsd}`;
+  return offer ? Object.values(offer).join() : '';
 }
 
 export async function encodeChartFile(sailings: readonly Sailing[]): Promise<string> {

@@ -1,5 +1,6 @@
 import type { Ship } from './catalog';
 import { compareNames } from './compare';
+import { groupBy } from './group-by';
 
 export interface CasinoShip extends Ship {
   /** A second or non-smoking casino, or null. */
@@ -53,10 +54,8 @@ export function searchShips(ships: readonly CasinoShip[], query: string): Casino
 
 /** Classes keep the order of `ships`; within a class, ships are in alphabetical order. */
 export function groupByClass(ships: readonly CasinoShip[]): ShipClassGroup[] {
-  return [...new Set(ships.map((ship) => ship.class))].map((shipClass) => ({
+  return [...groupBy(ships, (ship) => ship.class)].map(([shipClass, classShips]) => ({
     shipClass,
-    ships: ships
-      .filter((ship) => ship.class === shipClass)
-      .sort((a, b) => compareNames(a.name, b.name)),
+    ships: classShips.sort((a, b) => compareNames(a.name, b.name)),
   }));
 }

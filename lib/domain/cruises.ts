@@ -25,6 +25,10 @@ export function createCruise(
   };
 }
 
+export function getCruiseRoute({ id }: Cruise): string {
+  return `/cruises/${encodeURIComponent(id)}`;
+}
+
 export function getCruisePhase(cruise: CruiseDates, today: CalendarDate): CruisePhase {
   if (today < cruise.sailDate) return 'upcoming';
   return today > cruise.disembarkDate ? 'past' : 'active';

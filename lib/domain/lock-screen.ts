@@ -1,6 +1,12 @@
 import type { CatalogSummary } from './catalog';
 import { summarizeCruise, type CruiseSummary } from './cruise-summary';
-import { countNights, formatTripDay, groupCruises, type CruisePhase } from './cruises';
+import {
+  countNights,
+  formatTripDay,
+  getCruiseRoute,
+  groupCruises,
+  type CruisePhase,
+} from './cruises';
 import { addDays, formatDate, formatShortDate, type CalendarDate } from './dates';
 import { formatCount, formatNumber } from './format';
 import type { Cruise, Records } from './records';
@@ -38,12 +44,11 @@ export interface LockScreenState {
 
 function createEntry(summary: CruiseSummary, date: CalendarDate): LockScreenEntry {
   const { cruise, phase, shipName, balance, progress } = summary;
-  const cruiseId = encodeURIComponent(cruise.id);
   const pointsEntry = {
     date,
     phase,
     shipName,
-    route: `/cruises/${cruiseId}`,
+    route: getCruiseRoute(cruise),
     value: formatNumber(balance),
     headline: formatCount(balance, 'point'),
     fraction: progress.fraction,
@@ -52,7 +57,7 @@ function createEntry(summary: CruiseSummary, date: CalendarDate): LockScreenEntr
     case 'active':
       return {
         ...pointsEntry,
-        route: `/log-points?cruiseId=${cruiseId}`,
+        route: `/log-points?cruiseId=${encodeURIComponent(cruise.id)}`,
         status: formatTripDay(cruise, date),
         detail: `${formatTier(progress.tier)} · ${formatPointsToNext(progress)}`,
       };

@@ -2,6 +2,7 @@ import { parseChartId, type CatalogSummary, type Chart } from './catalog';
 import { compareKeys } from './compare';
 import { getDefaultChartId } from './cruise-chart';
 import { getMonth, type CalendarMonth } from './dates';
+import { groupBy } from './group-by';
 import type { OfferCode } from './offer-code';
 import type { Cruise } from './records';
 import { findTier } from './tiers';
@@ -39,6 +40,5 @@ export function groupChartsByMonth(
   const heldCharts = charts
     .filter(({ hasSailings }) => hasSailings)
     .sort((a, b) => compareKeys(b.month, a.month) || compareKeys(a.series, b.series));
-  const months = [...new Set(heldCharts.map(({ month }) => month))];
-  return months.map((month) => [month, heldCharts.filter((chart) => chart.month === month)]);
+  return [...groupBy(heldCharts, ({ month }) => month)];
 }

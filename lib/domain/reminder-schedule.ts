@@ -9,6 +9,7 @@ import {
   type MissingCertificate,
 } from './certificates';
 import { compareKeys } from './compare';
+import { getCruiseRoute } from './cruises';
 import {
   addDays,
   formatShortDate,
@@ -17,6 +18,7 @@ import {
   type Timestamp,
 } from './dates';
 import { formatUsd } from './format';
+import { groupBy } from './group-by';
 import { getNextChartDate } from './next-chart-date';
 import type { Cruise, Records } from './records';
 import { REMINDER_HOURS, type Reminder, type ReminderKind } from './reminder';
@@ -39,10 +41,6 @@ function createReminder(
 ): DatedReminder {
   const id = `${kind}:${content.targetId}:${date}`;
   return { id, kind, date, fireAt: toLocalTimestamp(date, REMINDER_HOURS[kind]), ...content };
-}
-
-function getCruiseRoute(cruise: Cruise): string {
-  return `/cruises/${encodeURIComponent(cruise.id)}`;
 }
 
 /** A deadline whose `setAt` is after its 4-day reminder gets one on the last day. */
@@ -152,9 +150,5 @@ export function listReminders(
 export function groupRemindersByDate(
   reminders: readonly DatedReminder[],
 ): [date: CalendarDate, reminders: DatedReminder[]][] {
-  const groups = new Map<CalendarDate, DatedReminder[]>();
-  for (const reminder of reminders) {
-    groups.set(reminder.date, [...(groups.get(reminder.date) ?? []), reminder]);
-  }
-  return [...groups];
+  return [...groupBy(reminders, ({ date }) => date)];
 }

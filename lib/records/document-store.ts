@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand';
 import type { FileStore } from '@/lib/services/file-store';
 
 import { createDocumentFile, type DocumentOptions } from './document-file';
+import { createTaskQueue } from './task-queue';
 
 export interface DocumentStore<T> extends Omit<StoreApi<T>, 'setState'> {
   /** True when a file was unreadable at launch, so the last save before it may be missing. */
@@ -24,20 +25,13 @@ export async function openDocumentStore<T extends object>(
   const file = createDocumentFile(fileStore, options);
   const { value, hasDamagedFile } = await file.load();
   const { setState, ...store } = createStore<T>(() => value ?? initialValue);
-  let queue: Promise<unknown> = Promise.resolve();
+  const enqueue = createTaskQueue();
 
   async function applyTransform(transform: (current: T) => T): Promise<void> {
     const next = transform(store.getState());
     if (next === store.getState()) return;
     await file.save(next);
     setState(next, true);
-  }
-
-  function enqueue(task: () => Promise<void>): Promise<void> {
-    const result = queue.then(task);
-    // The caller handles the rejection; the queue only waits for it.
-    queue = Promise.allSettled([result]);
-    return result;
   }
 
   return {

@@ -6,9 +6,9 @@ import type { CertificateSummary } from '../certificates';
 import { putRecord, type Change } from '../changes';
 import { createCruise } from '../cruises';
 import { addDays, type Timestamp } from '../dates';
-import { formatUsd } from '../format';
 import type { Certificate, Cruise } from '../records';
 import { toDeparture } from '../sailings/saved';
+import { listBonuses } from '../sailings/upgrade';
 
 export const bookingFormSchema = z.object({
   reservationNumber: reservationNumberSchema,
@@ -39,12 +39,8 @@ export function listBookingOptions(
 }
 
 /** `$100 FreePlay and $50 onboard credit`, or null when the offer has neither. */
-export function describeBonus({ tier, offer }: BookingOption): string | null {
-  const parts = [
-    tier.freePlayUsd && `${formatUsd(tier.freePlayUsd)} FreePlay`,
-    offer.onboardCreditUsd && `${formatUsd(offer.onboardCreditUsd)} onboard credit`,
-  ].filter(Boolean);
-  return parts.length > 0 ? parts.join(' and ') : null;
+export function describeBonus(option: BookingOption): string | null {
+  return listBonuses(option).join(' and ') || null;
 }
 
 interface BookingContext {

@@ -1,6 +1,7 @@
 import { compareKeys } from '../compare';
 import { compareEntries, getCruisePhase } from '../cruises';
 import type { CalendarDate } from '../dates';
+import { groupBy } from '../group-by';
 import type { Cruise, Records } from '../records';
 
 export interface YearlyStatus {
@@ -55,13 +56,12 @@ export function listCasinoYears(
   const entries = [...records.pointEntries].sort(compareEntries);
   const balanceByCruiseId = new Map(entries.map(({ cruiseId, balance }) => [cruiseId, balance]));
 
-  const cruisesByYear = new Map<number, CasinoYear['cruises']>();
-  for (const cruise of records.cruises) {
-    const balance = balanceByCruiseId.get(cruise.id) ?? 0;
-    if (balance === 0 && getCruisePhase(cruise, today) === 'upcoming') continue;
-    const startYear = getCasinoStartYear(cruise.disembarkDate);
-    cruisesByYear.set(startYear, [...(cruisesByYear.get(startYear) ?? []), { cruise, balance }]);
-  }
+  const countedCruises = records.cruises
+    .map((cruise) => ({ cruise, balance: balanceByCruiseId.get(cruise.id) ?? 0 }))
+    .filter(({ cruise, balance }) => balance > 0 || getCruisePhase(cruise, today) !== 'upcoming');
+  const cruisesByYear = groupBy(countedCruises, ({ cruise }) =>
+    getCasinoStartYear(cruise.disembarkDate),
+  );
 
   const currentYear = getCasinoStartYear(today);
   const otherYears = [...cruisesByYear.keys()].filter((year) => year !== currentYear);

@@ -2,6 +2,7 @@ import { getCabinRank } from '../cabins';
 import { compareKeys } from '../compare';
 import { getMonth, type CalendarMonth } from '../dates';
 
+import { groupBy } from '../group-by';
 import type { Listing, Standing } from './listings';
 
 const SORT_KEYS = ['date', 'cabin', 'longest', 'shortest', 'port', 'upgrade'] as const;
@@ -31,32 +32,18 @@ const SORT_VALUE_GETTERS: Record<Exclude<SortKey, 'date'>, (item: Listing) => nu
     upgradeLine?.kind === 'upgrade' ? upgradeLine.pointsNeeded : Infinity,
 };
 
-function groupListings<K>(
-  listings: readonly Listing[],
-  getKey: (listing: Listing) => K,
-): Map<K, Listing[]> {
-  const groups = new Map<K, Listing[]>();
-  listings.forEach((listing) => {
-    const key = getKey(listing);
-    const group = groups.get(key);
-    if (group) group.push(listing);
-    else groups.set(key, [listing]);
-  });
-  return groups;
-}
-
 /** `listings` is ascending by sail date, and ties keep that order. */
 export function sortListings(listings: readonly Listing[], sortKey: SortKey): readonly Listing[] {
   if (sortKey === 'date') return listings;
   // Every sort value has few distinct values, so grouping costs less than comparing listings.
-  const groups = groupListings(listings, SORT_VALUE_GETTERS[sortKey]);
+  const groups = groupBy(listings, SORT_VALUE_GETTERS[sortKey]);
   const sortedGroups = [...groups].sort((a, b) => compareKeys(a[0], b[0])).map((entry) => entry[1]);
   return new Array<Listing>().concat(...sortedGroups);
 }
 
 /** Puts a header before each month's listings. `listings` is ascending by sail date. */
 export function insertMonthHeaders(listings: readonly Listing[]): (MonthHeader | Listing)[] {
-  const groups = groupListings(listings, ({ sailing }) => getMonth(sailing.sailDate));
+  const groups = groupBy(listings, ({ sailing }) => getMonth(sailing.sailDate));
   return [...groups].flatMap(([month, group]) => [{ month, count: group.length }, ...group]);
 }
 

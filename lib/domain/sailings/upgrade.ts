@@ -96,14 +96,15 @@ export function formatLowestOffer({ tier, offer }: TierOffer): string {
   return `${CABIN_LABELS[offer.cabinType]} from ${formatNumber(tier.minPoints)} pts`;
 }
 
+/** `$250 FreePlay` and `$50 onboard credit`, each only if the offer has it. */
+export function listBonuses({ tier, offer }: TierOffer, creditLabel = 'onboard credit'): string[] {
+  const bonuses: string[] = [];
+  if (tier.freePlayUsd) bonuses.push(`${formatUsd(tier.freePlayUsd)} FreePlay`);
+  if (offer.onboardCreditUsd) bonuses.push(`${formatUsd(offer.onboardCreditUsd)} ${creditLabel}`);
+  return bonuses;
+}
+
 /** `$250 FreePlay + $50 onboard credit`, or null when the offer has neither. */
-export function formatBonuses(
-  { tier, offer }: TierOffer,
-  creditLabel = 'onboard credit',
-): string | null {
-  const bonuses = [
-    tier.freePlayUsd && `${formatUsd(tier.freePlayUsd)} FreePlay`,
-    offer.onboardCreditUsd && `${formatUsd(offer.onboardCreditUsd)} ${creditLabel}`,
-  ];
-  return bonuses.filter(Boolean).join(' + ') || null;
+export function formatBonuses(tierOffer: TierOffer, creditLabel?: string): string | null {
+  return listBonuses(tierOffer, creditLabel).join(' + ') || null;
 }
