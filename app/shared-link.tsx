@@ -2,7 +2,7 @@ import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { useCallback, type ReactNode } from 'react';
 
 import { useReceiveLink } from '@/components/sailings/use-shared-links';
-import { decodeRouteParam } from '@/lib/domain/sailings/shared-link';
+import { decodeRouteParam } from '@/lib/domain/route-param';
 import { usePreferences } from '@/lib/records/hooks';
 
 /** Hands a shared link to the browser, which checks for Plus before it applies the filters. */

@@ -2,7 +2,8 @@ import type { Href } from 'expo-router';
 
 import type { OptionFilterKey } from '@/lib/domain/sailings/filter-set';
 import type { PointsParams } from '@/lib/domain/sailings/points-source';
-import { encodeRouteParam, MAX_LINK_LENGTH } from '@/lib/domain/sailings/shared-link';
+import { encodeRouteParam } from '@/lib/domain/route-param';
+import { MAX_LINK_LENGTH } from '@/lib/domain/sailings/shared-link';
 
 /** Open it with `router.dismissTo` from a pushed screen, so that no second set of tabs stacks up. */
 export function getSailingsHref(params: PointsParams = {}): Href {

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { getDepartureId, type Departure } from '@/lib/domain/catalog';
 import type { SavedSailing } from '@/lib/domain/records';
-import { encodeRouteParam } from '@/lib/domain/sailings/shared-link';
+import { encodeRouteParam } from '@/lib/domain/route-param';
 import {
   buildCertificate,
   buildCruise,

@@ -1,7 +1,8 @@
 import { getShipName, type CatalogSummary, type Tier } from './catalog';
 import { resolveCruiseChart, type ChartResolution } from './cruise-chart';
-import { getCruiseEntries, getCruisePhase, type CruisePhase } from './cruises';
+import { getCruisePhase, type CruisePhase } from './cruises';
 import type { CalendarDate } from './dates';
+import { getCruiseEntries } from './point-entries';
 import type { Cruise, PointEntry } from './records';
 import { findTier, getTierProgress, type TierProgress } from './tiers';
 

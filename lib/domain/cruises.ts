@@ -1,7 +1,7 @@
 import { compareKeys } from './compare';
 import { countDays, type CalendarDate, type Timestamp } from './dates';
 import { formatCount } from './format';
-import type { Cruise, Draft, PointEntry } from './records';
+import type { Cruise, Draft } from './records';
 
 export type CruisePhase = 'active' | 'upcoming' | 'past';
 
@@ -65,14 +65,4 @@ export function groupCruises(
     upcoming: filterByPhase('upcoming'),
     past: filterByPhase('past').reverse(),
   };
-}
-
-/** Orders entries oldest first. */
-export function compareEntries(a: PointEntry, b: PointEntry): number {
-  return a.loggedAt - b.loggedAt || a.updatedAt - b.updatedAt;
-}
-
-/** Returns the entries of one cruise, oldest first. */
-export function getCruiseEntries(entries: readonly PointEntry[], cruiseId: string): PointEntry[] {
-  return entries.filter((entry) => entry.cruiseId === cruiseId).sort(compareEntries);
 }

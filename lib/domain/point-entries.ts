@@ -8,6 +8,16 @@ export const pointEntryFormSchema = z.object({ balance: pointsFieldSchema, note:
 
 export type PointEntryFields = z.output<typeof pointEntryFormSchema>;
 
+/** Orders entries oldest first. */
+export function compareEntries(a: PointEntry, b: PointEntry): number {
+  return a.loggedAt - b.loggedAt || a.updatedAt - b.updatedAt;
+}
+
+/** Returns the entries of one cruise, oldest first. */
+export function getCruiseEntries(entries: readonly PointEntry[], cruiseId: string): PointEntry[] {
+  return entries.filter((entry) => entry.cruiseId === cruiseId).sort(compareEntries);
+}
+
 /** A new entry must be the latest of `entries`, even if this phone's clock is behind. */
 export function getNextLoggedAt(entries: readonly PointEntry[], now: Timestamp): Timestamp {
   return Math.max(now, (entries.at(-1)?.loggedAt ?? 0) + 1);

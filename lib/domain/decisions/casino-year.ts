@@ -1,7 +1,8 @@
 import { compareKeys } from '../compare';
-import { compareEntries, getCruisePhase } from '../cruises';
+import { getCruisePhase } from '../cruises';
 import type { CalendarDate } from '../dates';
 import { groupBy } from '../group-by';
+import { compareEntries } from '../point-entries';
 import type { Cruise, Records } from '../records';
 
 export interface YearlyStatus {

@@ -14,7 +14,6 @@ import {
 
 export const MAX_LINK_LENGTH = 4_000;
 
-const MAX_CODE_POINT = 0x10ffff;
 const MAX_NAMED_VALUES = 3;
 const MAX_NAMED_VALUE_LENGTH = 40;
 const LINK_PREFIX = 'tidemark://shared-sailings';
@@ -106,24 +105,6 @@ export function dropUnknownValues(
     filters[key] = filters[key].filter((value) => knownValues[key].includes(value));
   }
   return { filters, ignoredValues };
-}
-
-/**
- * Encodes `text` with route-safe characters alone. The router decodes percent escapes more than
- * once, which would corrupt an `&`, `+` or `#` inside a value.
- */
-export function encodeRouteParam(text: string): string {
-  return Array.from(text, (character) => character.codePointAt(0)?.toString(36)).join('-');
-}
-
-/** Reverses `encodeRouteParam`, and skips whatever it could not have written. */
-export function decodeRouteParam(param: string): string {
-  return param
-    .split('-')
-    .map((digits) => parseInt(digits, 36))
-    .filter((codePoint) => codePoint >= 0 && codePoint <= MAX_CODE_POINT)
-    .map((codePoint) => String.fromCodePoint(codePoint))
-    .join('');
 }
 
 /** The filters to share from one sailing: `filters` if they select it, else its ship and month. */
