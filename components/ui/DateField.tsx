@@ -9,6 +9,7 @@ import { Field, FieldBox, fieldStyles } from './Field';
 import { Text } from './Text';
 import type { ControlProps } from './TextField';
 import { Touchable } from './Touchable';
+import { useFieldScroll } from './use-field-scroll';
 
 interface DateFieldProps<Values extends FieldValues, Output> extends ControlProps<Values, Output> {
   /** Called before the form takes `date`. */
@@ -24,8 +25,12 @@ export function DateField<Values extends FieldValues, Output>({
   onPick,
 }: DateFieldProps<Values, Output>): ReactNode {
   const { DatePicker } = useServices();
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
   const [isOpen, setIsOpen] = useState(false);
+  const handleLayout = useFieldScroll(ref, isOpen);
   const dateText = formatWeekdayDate(field.value);
 
   function togglePicker(): void {
@@ -39,7 +44,7 @@ export function DateField<Values extends FieldValues, Output>({
   }
 
   return (
-    <Field label={label} hint={hint} error={fieldState.error?.message}>
+    <Field label={label} hint={hint} error={fieldState.error?.message} onLayout={handleLayout}>
       <Touchable aria-label={`${label}, ${dateText}`} aria-expanded={isOpen} onPress={togglePicker}>
         <FieldBox icon={icon} isFocused={isOpen} hasError={fieldState.invalid}>
           <Text style={fieldStyles.input}>{dateText}</Text>

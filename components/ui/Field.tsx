@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View, type ViewProps } from 'react-native';
 
 import { colors, fonts, radii, sizes, spacing } from '@/constants/theme';
 
@@ -40,9 +40,10 @@ export function Field({
   hint,
   error,
   children,
-}: FieldProps & { children: ReactNode }): ReactNode {
+  onLayout,
+}: FieldProps & Pick<ViewProps, 'children' | 'onLayout'>): ReactNode {
   return (
-    <View style={styles.field}>
+    <View onLayout={onLayout} style={styles.field}>
       <Text variant="label" color={colors.textSecondary} style={styles.inset}>
         {label}
       </Text>

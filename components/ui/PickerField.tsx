@@ -10,6 +10,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import type { ControlProps } from './TextField';
 import { Touchable } from './Touchable';
+import { useFieldScroll } from './use-field-scroll';
 
 interface PickerFieldProps<Values extends FieldValues, Output> extends ControlProps<
   Values,
@@ -30,8 +31,12 @@ export function PickerField<Values extends FieldValues, Output>({
   placeholder,
   options,
 }: PickerFieldProps<Values, Output>): ReactNode {
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
   const [isOpen, setIsOpen] = useState(false);
+  const handleLayout = useFieldScroll(ref, isOpen);
   const selectedLabel = options.find(({ value }) => value === field.value)?.label;
   const isWheel = Platform.OS === 'ios';
 
@@ -64,7 +69,7 @@ export function PickerField<Values extends FieldValues, Output>({
   );
 
   return (
-    <Field label={label} hint={hint} error={fieldState.error?.message}>
+    <Field label={label} hint={hint} error={fieldState.error?.message} onLayout={handleLayout}>
       {isWheel ? (
         <>
           <Touchable

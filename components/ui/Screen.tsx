@@ -31,13 +31,12 @@ interface ScreenProps extends ScreenHeaderProps {
   footer?: ReactNode;
 }
 
-/** A pushed or modal screen whose content scrolls. A virtualized list composes the parts itself. */
-export function Screen({ children, footer, ...header }: ScreenProps): ReactNode {
+/** A component of its own, so that it reads the insets of the enclosing `ScreenFrame`. */
+function ScreenBody({ children, footer }: Pick<ScreenProps, 'children' | 'footer'>): ReactNode {
   const insets = useSafeAreaInsets();
   const paddingBottom = spacing.xl + (footer ? 0 : insets.bottom);
   return (
-    <ScreenFrame>
-      <ScreenHeader {...header} />
+    <>
       <ScrollView
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
@@ -46,6 +45,16 @@ export function Screen({ children, footer, ...header }: ScreenProps): ReactNode 
         {children}
       </ScrollView>
       {footer && <ScreenFooter>{footer}</ScreenFooter>}
+    </>
+  );
+}
+
+/** A pushed or modal screen whose content scrolls. A virtualized list composes the parts itself. */
+export function Screen({ children, footer, ...header }: ScreenProps): ReactNode {
+  return (
+    <ScreenFrame>
+      <ScreenHeader {...header} />
+      <ScreenBody footer={footer}>{children}</ScreenBody>
     </ScreenFrame>
   );
 }
