@@ -30,7 +30,7 @@ function StatusProgress({ status, points }: { status: YearlyStatus; points: numb
   const isReached = points >= status.minPoints;
   return (
     <View accessible style={styles.status}>
-      <Row isSpread>
+      <Row isSpread isWrapping rowGap={0}>
         <Row gap={6}>
           <Text variant="bodyStrong">{status.name}</Text>
           {isReached && <Icon name="checkmark-circle" size={17} color={colors.success} />}
@@ -58,7 +58,7 @@ function YearSection({ year }: { year: CasinoYear }): ReactNode {
             key={cruise.id}
             title={getShipName(ships, cruise.shipId)}
             subtitle={formatDateRange(cruise.sailDate, cruise.disembarkDate)}
-            trailing={
+            value={
               <Text variant="bodyStrong" isTabular>
                 {formatNumber(balance)}
               </Text>

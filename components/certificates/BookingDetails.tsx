@@ -14,7 +14,7 @@ import type { Booking } from '@/lib/domain/records';
 
 function DetailLine({ label, value }: { label: string; value: string }): ReactNode {
   return (
-    <Row isSpread isWrapping style={styles.line}>
+    <Row isSpread isWrapping rowGap={0}>
       <Text variant="detail" color={colors.textSecondary}>
         {label}
       </Text>
@@ -59,5 +59,4 @@ export function BookingDetails({ booking }: { booking: Booking }): ReactNode {
 
 const styles = StyleSheet.create({
   details: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
-  line: { rowGap: 0 },
 });

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { colors } from '@/constants/theme';
+import { shortenShipName } from '@/lib/domain/catalog';
 import type { MissingCertificate } from '@/lib/domain/certificates';
 import { putRecord } from '@/lib/domain/changes';
 import { formatShortDate } from '@/lib/domain/dates';
@@ -12,7 +12,7 @@ import { useSaveChanges } from '@/lib/records/hooks';
 import { useServices } from '@/lib/services/services';
 
 import { URGENCY_COLORS } from './certificate-colors';
-import { Countdown, Ticket, TicketAction, ticketStyles } from './Ticket';
+import { Countdown, Ticket, TicketAction, TicketHead } from './Ticket';
 
 /** Stands in for the certificate of a cruise that ended with a tier. */
 export function CertificatePrompt({ missing }: { missing: MissingCertificate }): ReactNode {
@@ -47,15 +47,15 @@ export function CertificatePrompt({ missing }: { missing: MissingCertificate }):
 
   return (
     <Ticket color={color} stub={stub}>
-      <View accessible style={ticketStyles.head}>
-        <View style={ticketStyles.headText}>
-          <Text variant="subheading">Add your certificate</Text>
-          <Text variant="detail" color={colors.textSecondary}>
-            Book by {formatShortDate(expiresOn)} · {formatTier(tier)} on {shipName}
-          </Text>
-        </View>
-        <Countdown daysLeft={daysLeft} color={color} />
-      </View>
+      <TicketHead status={<Countdown daysLeft={daysLeft} color={color} />}>
+        <Text variant="subheading">Add your certificate</Text>
+        <Text variant="detail" color={colors.textSecondary}>
+          Book by {formatShortDate(expiresOn)} · {shortenShipName(shipName)}
+        </Text>
+        <Text variant="detail" color={colors.textSecondary}>
+          You reached the {formatTier(tier)}
+        </Text>
+      </TicketHead>
     </Ticket>
   );
 }

@@ -18,14 +18,18 @@ function StatusLine({ summary }: { summary: CertificateSummary }): ReactNode {
   return (
     <Row>
       <Icon name="ticket-outline" size={16} color={color} />
-      <Text variant="detail" color={colors.textSecondary} style={styles.name}>
-        {certificate.value === null ? 'Certificate' : `${formatUsd(certificate.value)} certificate`}
-      </Text>
-      <Text variant="label" color={color}>
-        {status === 'open'
-          ? `Book by ${formatShortDate(expiresOn)}`
-          : CERTIFICATE_STATUS_LABELS[status]}
-      </Text>
+      <Row isSpread isWrapping rowGap={0} style={styles.text}>
+        <Text variant="detail" color={colors.textSecondary}>
+          {certificate.value === null
+            ? 'Certificate'
+            : `${formatUsd(certificate.value)} certificate`}
+        </Text>
+        <Text variant="label" color={color}>
+          {status === 'open'
+            ? `Book by ${formatShortDate(expiresOn)}`
+            : CERTIFICATE_STATUS_LABELS[status]}
+        </Text>
+      </Row>
     </Row>
   );
 }
@@ -56,5 +60,5 @@ export function CertificateStatusLines({
 
 const styles = StyleSheet.create({
   lines: { gap: spacing.sm },
-  name: { flexGrow: 1 },
+  text: { flex: 1 },
 });

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useOpenRoute } from '@/components/reminders/use-open-route';
 import { Icon } from '@/components/ui/Icon';
@@ -21,7 +21,7 @@ import { formatTier } from '@/lib/domain/tiers';
 import { BookingDetails } from './BookingDetails';
 import { getCertificateColor } from './certificate-colors';
 import { CopyCodeAction } from './CopyCodeAction';
-import { Ticket, TicketAction, TicketStatus, ticketStyles } from './Ticket';
+import { Ticket, TicketAction, TicketHead, TicketStatus } from './Ticket';
 
 interface CertificateTicketProps {
   summary: CertificateSummary;
@@ -77,10 +77,10 @@ export function CertificateTicket({
           .filter(Boolean)
           .join(', ')}
         onPress={openForm}
-        style={ticketStyles.head}
+        style={styles.head}
       >
-        <View style={ticketStyles.headText}>
-          <Row isWrapping style={styles.titleLine}>
+        <TicketHead status={<TicketStatus summary={summary} />}>
+          <Row isWrapping rowGap={0}>
             <Text variant={isCompact ? 'heading' : 'title'}>{title}</Text>
             {titleNote !== null && (
               <Text variant="label" color={colors.textSecondary}>
@@ -94,8 +94,7 @@ export function CertificateTicket({
               {detail}
             </Text>
           )}
-        </View>
-        <TicketStatus summary={summary} />
+        </TicketHead>
       </Touchable>
       {certificate.booking && <BookingDetails booking={certificate.booking} />}
     </Ticket>
@@ -103,5 +102,5 @@ export function CertificateTicket({
 }
 
 const styles = StyleSheet.create({
-  titleLine: { rowGap: 0 },
+  head: { flexGrow: 1 },
 });

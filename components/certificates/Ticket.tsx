@@ -8,8 +8,13 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import { colors, radii, sizes, spacing, withOpacity } from '@/constants/theme';
-import { CERTIFICATE_STATUS_LABELS, type CertificateSummary } from '@/lib/domain/certificates';
+import {
+  CERTIFICATE_STATUS_LABELS,
+  formatDaysLeft,
+  type CertificateSummary,
+} from '@/lib/domain/certificates';
 
 import { getCertificateColor } from './certificate-colors';
 
@@ -49,6 +54,22 @@ export function Ticket({ color, children, stub }: TicketProps): ReactNode {
   );
 }
 
+interface TicketHeadProps {
+  children: ReactNode;
+  /** A countdown or a badge. Large text moves it below `children`. */
+  status?: ReactNode;
+}
+
+export function TicketHead({ children, status }: TicketHeadProps): ReactNode {
+  const isLargeText = useIsLargeText();
+  return (
+    <View style={[ticketStyles.head, isLargeText && styles.stackedHead]}>
+      <View style={isLargeText ? styles.stackedText : ticketStyles.headText}>{children}</View>
+      {status && <Row>{status}</Row>}
+    </View>
+  );
+}
+
 interface TicketActionProps {
   label: string;
   accessibilityLabel?: string;
@@ -75,6 +96,14 @@ export function TicketAction({
 }
 
 export function Countdown({ daysLeft, color }: { daysLeft: number; color: string }): ReactNode {
+  const isLargeText = useIsLargeText();
+  if (isLargeText) {
+    return (
+      <Text variant="subheading" color={color}>
+        {formatDaysLeft(daysLeft)}
+      </Text>
+    );
+  }
   const unit = daysLeft === 1 ? 'day left' : 'days left';
   return (
     <View style={styles.countdown}>
@@ -123,6 +152,8 @@ const styles = StyleSheet.create({
   ticket: { width: '100%', borderRadius: radii.card, borderWidth: 1, backgroundColor: colors.card },
   gradient: { position: 'absolute', inset: 0, borderRadius: radii.card - 1 },
   body: { flexGrow: 1 },
+  stackedHead: { flexDirection: 'column', alignItems: 'stretch', gap: spacing.sm },
+  stackedText: { gap: spacing.xxs },
   perforation: { paddingHorizontal: spacing.lg },
   notch: {
     position: 'absolute',

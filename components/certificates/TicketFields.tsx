@@ -10,7 +10,7 @@ import { findOfferCode } from '@/lib/domain/offer-code';
 
 import { getCertificateColor } from './certificate-colors';
 import type { CertificateFieldsProps } from './CertificateFields';
-import { Ticket, TicketStatus, ticketStyles } from './Ticket';
+import { Ticket, TicketHead, TicketStatus } from './Ticket';
 
 interface TicketInputProps extends TextInputProps, Pick<CertificateFieldsProps, 'form'> {
   name: 'value' | 'offerCode';
@@ -37,7 +37,7 @@ function TicketInput({
   }
 
   return (
-    <View style={ticketStyles.headText}>
+    <>
       <Text variant="label" color={colors.textSecondary}>
         {label}
       </Text>
@@ -53,7 +53,7 @@ function TicketInput({
         style={[styles.input, isFocused && styles.focused, error && styles.invalid, style]}
       />
       {error?.message && <FieldError message={error.message} />}
-    </View>
+    </>
   );
 }
 
@@ -65,37 +65,41 @@ export function TicketFields({ form, draft }: CertificateFieldsProps): ReactNode
   }
 
   const stub = (
-    <View style={[ticketStyles.head, styles.section]}>
-      <TicketInput
-        {...OFFER_CODE_INPUT}
-        form={form}
-        name="offerCode"
-        onChangeText={selectCodeTier}
-        style={styles.code}
-      />
+    <View style={styles.section}>
+      <TicketHead>
+        <TicketInput
+          {...OFFER_CODE_INPUT}
+          form={form}
+          name="offerCode"
+          onChangeText={selectCodeTier}
+          maxFontSizeMultiplier={1.6}
+          style={styles.code}
+        />
+      </TicketHead>
     </View>
   );
 
   return (
     <Ticket color={getCertificateColor(draft)} stub={stub}>
-      <View style={[ticketStyles.head, styles.section]}>
-        <TicketInput
-          form={form}
-          name="value"
-          label="Value (optional)"
-          placeholder="$0"
-          keyboardType="decimal-pad"
-          maxFontSizeMultiplier={1.2}
-          style={styles.value}
-        />
-        <TicketStatus summary={draft} />
+      <View style={styles.section}>
+        <TicketHead status={<TicketStatus summary={draft} />}>
+          <TicketInput
+            form={form}
+            name="value"
+            label="Value (optional)"
+            placeholder="Like $900"
+            keyboardType="decimal-pad"
+            maxFontSizeMultiplier={1.2}
+            style={styles.value}
+          />
+        </TicketHead>{' '}
       </View>
     </Ticket>
   );
 }
 
 const styles = StyleSheet.create({
-  section: { width: '100%', paddingVertical: spacing.lg, gap: spacing.lg },
+  section: { width: '100%', paddingVertical: spacing.xs },
   input: {
     minHeight: sizes.touchTarget,
     padding: 0,

@@ -6,9 +6,9 @@ import { CertificateStatusLines } from '@/components/certificates/CertificateSta
 import { BalanceRing } from '@/components/points/BalanceRing';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import { colors, spacing } from '@/constants/theme';
 import { formatTripDay } from '@/lib/domain/cruises';
 import { formatDateRange } from '@/lib/domain/dates';
@@ -22,6 +22,7 @@ import { useCruiseSummary } from './use-cruise-summary';
 export function ActiveCruiseCard({ cruise }: { cruise: Cruise }): ReactNode {
   const { shipName, shipClass, balance, tiers, progress, confirmedTier } = useCruiseSummary(cruise);
   const today = useToday();
+  const isLargeText = useIsLargeText();
   const dates = formatDateRange(cruise.sailDate, cruise.disembarkDate);
   const params = { cruiseId: cruise.id };
 
@@ -35,9 +36,9 @@ export function ActiveCruiseCard({ cruise }: { cruise: Cruise }): ReactNode {
           hasChevron
         />
         <View style={styles.body}>
-          <Row gap={spacing.lg}>
+          <View style={[styles.balance, !isLargeText && styles.balanceRow]}>
             <BalanceRing balance={balance} tiers={tiers} size="small" />
-            <View style={styles.tier}>
+            <View style={[styles.tier, isLargeText && styles.stackedTier]}>
               <Text variant="heading">{formatTier(progress.tier)}</Text>
               <Text variant="bodyStrong" color={colors.accent}>
                 {formatPointsToNext(progress)}
@@ -48,7 +49,7 @@ export function ActiveCruiseCard({ cruise }: { cruise: Cruise }): ReactNode {
                 </Text>
               )}
             </View>
-          </Row>
+          </View>
           <CertificateStatusLines cruiseId={cruise.id} isOpenHidden />
         </View>
       </Touchable>
@@ -64,6 +65,9 @@ export function ActiveCruiseCard({ cruise }: { cruise: Cruise }): ReactNode {
 
 const styles = StyleSheet.create({
   body: { gap: spacing.md, padding: spacing.lg },
-  tier: { flex: 1, gap: spacing.xxs },
+  balance: { alignItems: 'center', gap: spacing.lg },
+  balanceRow: { flexDirection: 'row' },
+  tier: { flexShrink: 1, gap: spacing.xxs },
+  stackedTier: { alignItems: 'center' },
   button: { marginHorizontal: spacing.lg, marginBottom: spacing.lg },
 });

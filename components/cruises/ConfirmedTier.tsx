@@ -43,7 +43,7 @@ export function ConfirmedTier({ summary }: { summary: CruiseSummary }): ReactNod
         title={`${tierName} confirmed`}
         titleColor={colors.success}
         subtitle={describeConfirmation(summary)}
-        trailing={
+        value={
           <Button
             label="Clear"
             accessibilityLabel="Clear confirmed tier"

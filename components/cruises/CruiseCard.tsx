@@ -9,6 +9,7 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
+import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import { colors, getShipClassGradient, radii, spacing } from '@/constants/theme';
 import { getChartAvailability } from '@/lib/domain/chart-availability';
 import { formatDaysToSail } from '@/lib/domain/cruises';
@@ -25,6 +26,7 @@ export function CruiseCard({ cruise }: { cruise: Cruise }): ReactNode {
   const summary = useCruiseSummary(cruise);
   const { shipName, shipClass, phase, entries, balance, effectiveTier } = summary;
   const today = useToday();
+  const isLargeText = useIsLargeText();
   const availability = getChartAvailability(summary);
 
   function openCruise(): void {
@@ -34,9 +36,11 @@ export function CruiseCard({ cruise }: { cruise: Cruise }): ReactNode {
   return (
     <Card onPress={openCruise}>
       <Row gap={spacing.md}>
-        <LinearGradient colors={getShipClassGradient(shipClass)} style={styles.tile}>
-          <Icon name="boat" size={22} color={colors.textOnGradient} />
-        </LinearGradient>
+        {!isLargeText && (
+          <LinearGradient colors={getShipClassGradient(shipClass)} style={styles.tile}>
+            <Icon name="boat" size={22} color={colors.textOnGradient} />
+          </LinearGradient>
+        )}
         <View style={styles.titles}>
           <Text variant="subheading">{shipName}</Text>
           <Text variant="detail" color={colors.textSecondary}>

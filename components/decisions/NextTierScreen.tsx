@@ -126,13 +126,10 @@ export function NextTierScreen({ cruise }: { cruise: Cruise }): ReactNode {
                 icon={icon}
                 iconColor={color}
                 title={label}
-                trailing={
-                  <Row>
-                    <Text variant="subheading" isTabular>
-                      {formatNumber(counts[kind])}
-                    </Text>
-                    <Icon name="chevron-forward" size={18} color={colors.textMuted} />
-                  </Row>
+                value={
+                  <Text variant="subheading" isTabular>
+                    {formatNumber(counts[kind])}
+                  </Text>
                 }
                 onPress={() =>
                   router.navigate({ pathname: '/tier-changes', params: { ...params, kind } })

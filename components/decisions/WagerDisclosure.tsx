@@ -34,6 +34,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
+    paddingVertical: 10,
     marginVertical: -10,
   },
   answer: { marginTop: spacing.xs },

@@ -7,7 +7,6 @@ import { Banner } from '@/components/ui/Banner';
 import { Icon } from '@/components/ui/Icon';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
-import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { closeScreen } from '@/components/ui/ScreenHeader';
 import { Section } from '@/components/ui/Section';
@@ -37,18 +36,15 @@ interface ChartOptionProps {
 
 function ChartOption({ isPreview, isSelected, onPress, ...text }: ChartOptionProps): ReactNode {
   const trailing = (
-    <Row>
-      {isPreview && <PreviewBadge />}
-      <Icon
-        name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-        size={24}
-        color={isSelected ? colors.accent : colors.textMuted}
-      />
-    </Row>
+    <Icon
+      name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+      size={24}
+      color={isSelected ? colors.accent : colors.textMuted}
+    />
   );
   return (
     <Touchable role="radio" aria-checked={isSelected} onPress={onPress}>
-      <ListRow {...text} trailing={trailing} />
+      <ListRow {...text} value={isPreview && <PreviewBadge />} trailing={trailing} />
     </Touchable>
   );
 }

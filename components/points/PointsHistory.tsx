@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { ListGroup } from '@/components/ui/ListGroup';
+import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -26,7 +27,6 @@ interface EntryRowProps {
 }
 
 function EntryRow({ entry, previous }: EntryRowProps): ReactNode {
-  const change = entry.balance - (previous?.balance ?? 0);
   const params = { cruiseId: entry.cruiseId, entryId: entry.id };
   return (
     <Touchable
@@ -35,16 +35,23 @@ function EntryRow({ entry, previous }: EntryRowProps): ReactNode {
       style={styles.row}
     >
       <View style={styles.rowText}>
-        <Text variant="bodyStrong">{formatCount(entry.balance, 'point')}</Text>
-        <Text variant="detail" color={colors.textSecondary} numberOfLines={2}>
-          {[formatDateTime(entry.loggedAt), entry.note].filter(Boolean).join(' · ')}
+        <Row isWrapping rowGap={0}>
+          <Text variant="bodyStrong">{formatCount(entry.balance, 'point')}</Text>
+          {previous && (
+            <Text variant="label" color={colors.textSecondary} isTabular>
+              {formatSignedNumber(entry.balance - previous.balance)}
+            </Text>
+          )}
+        </Row>
+        <Text variant="detail" color={colors.textSecondary}>
+          {formatDateTime(entry.loggedAt)}
         </Text>
+        {entry.note !== '' && (
+          <Text variant="detail" numberOfLines={2}>
+            {entry.note}
+          </Text>
+        )}
       </View>
-      {previous && (
-        <Text variant="label" color={change > 0 ? colors.success : colors.textMuted} isTabular>
-          {formatSignedNumber(change)}
-        </Text>
-      )}
       <Icon name="chevron-forward" size={18} color={colors.textMuted} />
     </Touchable>
   );

@@ -36,7 +36,7 @@ export function TierBar({ tiers, balance, pointsLimit }: TierBarProps): ReactNod
           />
         )}
       </Row>
-      <Row isSpread>
+      <Row isSpread isWrapping rowGap={0}>
         <Text variant="caption" color={colors.textMuted}>
           {getTierIndex(tiers, balance) + 1} of {tiers.length} tiers reached
         </Text>

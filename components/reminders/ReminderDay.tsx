@@ -23,20 +23,11 @@ function ReminderRow({ reminder }: { reminder: DatedReminder }): ReactNode {
   const { icon, color } = REMINDER_APPEARANCES[reminder.kind];
   const time = (
     <View style={styles.time}>
-      <Text
-        variant="label"
-        color={isMuted ? colors.textMuted : colors.text}
-        maxFontSizeMultiplier={1.3}
-        isTabular
-      >
+      <Text variant="label" color={isMuted ? colors.textMuted : colors.text} isTabular>
         {formatTime(reminder.fireAt)}
       </Text>
       {isMuted && (
-        <Text
-          variant="caption"
-          color={hasPassed ? colors.textMuted : colors.warning}
-          maxFontSizeMultiplier={1.3}
-        >
+        <Text variant="caption" color={hasPassed ? colors.textMuted : colors.warning}>
           {hasPassed ? 'Passed' : 'Off'}
         </Text>
       )}
@@ -48,7 +39,8 @@ function ReminderRow({ reminder }: { reminder: DatedReminder }): ReactNode {
       iconColor={isMuted ? colors.textSecondary : color}
       title={reminder.title}
       subtitle={reminder.subject}
-      trailing={time}
+      value={time}
+      trailing={false}
       onPress={() => openRoute(reminder.route)}
     />
   );

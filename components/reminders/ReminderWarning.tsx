@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors, radii, sizes, spacing, withOpacity } from '@/constants/theme';
@@ -57,12 +58,12 @@ export function ReminderWarning({ isCompact = false }: { isCompact?: boolean }):
   return (
     <Touchable aria-label={`${title}. ${action.label}`} onPress={action.onPress} style={styles.bar}>
       <Icon name="notifications-off" size={16} color={colors.warning} />
-      <Text variant="detail" style={styles.title}>
-        {title}
-      </Text>
-      <Text variant="label" color={colors.warning}>
-        {action.label}
-      </Text>
+      <Row isSpread isWrapping rowGap={0} style={styles.text}>
+        <Text variant="detail">{title}</Text>
+        <Text variant="label" color={colors.warning}>
+          {action.label}
+        </Text>
+      </Row>
     </Touchable>
   );
 }
@@ -80,5 +81,5 @@ const styles = StyleSheet.create({
     borderColor: withOpacity(colors.warning, 0.35),
     backgroundColor: withOpacity(colors.warning, 0.07),
   },
-  title: { flexGrow: 1 },
+  text: { flex: 1 },
 });

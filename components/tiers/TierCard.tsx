@@ -26,7 +26,7 @@ function CabinMix({ counts }: { counts: readonly CabinCount[] }): ReactNode {
           />
         ))}
       </Row>
-      <Row isWrapping gap={spacing.md} style={styles.legend}>
+      <Row isWrapping gap={spacing.md} rowGap={0}>
         {counts.map(({ cabinType, count }) => (
           <Text key={cabinType} variant="detail" color={cabinColors[cabinType]}>
             {formatNumber(count)} {CABIN_LABELS[cabinType]}
@@ -92,5 +92,4 @@ const styles = StyleSheet.create({
   mix: { gap: spacing.sm },
   bar: { borderRadius: radii.pill, overflow: 'hidden' },
   share: { height: 6, minWidth: 3 },
-  legend: { rowGap: 0 },
 });

@@ -48,7 +48,8 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingHorizontal: 10,
     paddingVertical: 3,
-    borderRadius: radii.pill,
+    // Round on one line, and clear of the text's corners on two.
+    borderRadius: radii.card,
     borderWidth: 1,
   },
   onGradient: { backgroundColor: colors.scrim },

@@ -7,6 +7,7 @@ import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsLargeText } from './use-is-large-text';
 
 const TONES = {
   info: { color: colors.accent, icon: 'information-circle' },
@@ -33,13 +34,14 @@ export function Banner({
   onDismiss,
 }: BannerProps): ReactNode {
   const { color, icon: toneIcon } = TONES[tone];
+  const isLargeText = useIsLargeText();
   const surface = {
     borderColor: withOpacity(color, 0.35),
     backgroundColor: withOpacity(color, 0.07),
   };
   return (
     <View aria-live="polite" style={[styles.banner, surface]}>
-      <Icon name={icon ?? toneIcon} color={color} />
+      {!isLargeText && <Icon name={icon ?? toneIcon} color={color} />}
       <View style={styles.content}>
         <Text variant="label">{title}</Text>
         {message !== undefined && (
@@ -77,6 +79,7 @@ const styles = StyleSheet.create({
   action: {
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
+    paddingVertical: spacing.md,
     marginTop: -spacing.xs,
     marginBottom: -spacing.md,
   },

@@ -6,6 +6,7 @@ import { colors, getTint, radii, sizes, spacing } from '@/constants/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsLargeText } from './use-is-large-text';
 
 const VARIANTS = {
   primary: {
@@ -46,6 +47,7 @@ export function Button({
   const [isBusy, setIsBusy] = useState(false);
   // A second tap can arrive before the render that `setIsBusy` schedules.
   const isBusyRef = useRef(false);
+  const hasIcon = !useIsLargeText() && icon !== undefined;
   const { color, surface } = VARIANTS[variant];
 
   function updateBusy(value: boolean): void {
@@ -72,7 +74,7 @@ export function Button({
       {isBusy ? (
         <ActivityIndicator aria-hidden color={color} />
       ) : (
-        icon && <Icon name={icon} size={isCompact ? 18 : 20} color={color} />
+        hasIcon && <Icon name={icon} size={isCompact ? 18 : 20} color={color} />
       )}
       <Text variant={isCompact ? 'label' : 'bodyStrong'} color={color} isCentered>
         {label}

@@ -6,6 +6,7 @@ import { colors, fonts, spacing } from '@/constants/theme';
 import { Icon, IconTile, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsLargeText } from './use-is-large-text';
 
 interface RowContentProps {
   title: string;
@@ -16,7 +17,9 @@ interface RowContentProps {
 }
 
 interface ListRowProps extends RowContentProps {
-  /** Shown at the end of the row, in place of the chevron. */
+  /** A figure, badge or button after the text. Large text moves it below. */
+  value?: ReactNode;
+  /** A small control at the end of the row, in place of the chevron. */
   trailing?: ReactNode;
   onPress?(): void;
 }
@@ -27,12 +30,14 @@ export function ListRow({
   icon,
   iconColor,
   titleColor,
+  value,
   trailing,
   onPress,
 }: ListRowProps): ReactNode {
+  const isLargeText = useIsLargeText();
   const content = (
     <>
-      {icon && <IconTile name={icon} color={iconColor} />}
+      {icon && !isLargeText && <IconTile name={icon} color={iconColor} />}
       <View style={styles.text}>
         <Text color={titleColor} style={styles.title}>
           {title}
@@ -42,7 +47,9 @@ export function ListRow({
             {subtitle}
           </Text>
         )}
+        {isLargeText && value && <View style={styles.stackedValue}>{value}</View>}
       </View>
+      {!isLargeText && value}
       {trailing ?? (onPress && <Icon name="chevron-forward" size={18} color={colors.textMuted} />)}
     </>
   );
@@ -97,5 +104,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   text: { flex: 1, gap: 1 },
+  stackedValue: { alignItems: 'flex-start', marginTop: spacing.xs },
   title: { fontFamily: fonts.medium },
 });

@@ -5,6 +5,8 @@ import { spacing } from '@/constants/theme';
 
 interface RowProps extends ViewProps {
   gap?: number;
+  /** The gap between wrapped lines. The default is `gap`. */
+  rowGap?: number;
   /** Pushes the first and last child to the edges. */
   isSpread?: boolean;
   isWrapping?: boolean;
@@ -13,6 +15,7 @@ interface RowProps extends ViewProps {
 /** Lays out children side by side, centered vertically. */
 export function Row({
   gap = spacing.sm,
+  rowGap = gap,
   isSpread = false,
   isWrapping = false,
   style,
@@ -20,7 +23,13 @@ export function Row({
 }: RowProps): ReactNode {
   return (
     <View
-      style={[styles.row, { gap }, isSpread && styles.spread, isWrapping && styles.wrapping, style]}
+      style={[
+        styles.row,
+        { columnGap: gap, rowGap },
+        isSpread && styles.spread,
+        isWrapping && styles.wrapping,
+        style,
+      ]}
       {...props}
     />
   );

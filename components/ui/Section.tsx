@@ -14,7 +14,7 @@ interface SectionHeaderProps {
 
 export function SectionHeader({ title, detail }: SectionHeaderProps): ReactNode {
   return (
-    <Row isSpread style={styles.inset}>
+    <Row isSpread isWrapping rowGap={0} style={styles.inset}>
       <Text role="heading" variant="overline" color={colors.textMuted}>
         {title}
       </Text>

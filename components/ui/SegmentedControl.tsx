@@ -19,6 +19,8 @@ export function SegmentedControl<Value extends string>({
   value,
   onChange,
 }: SegmentedControlProps<Value>): ReactNode {
+  // Segments are equal until a label needs more room, and then they wrap.
+  const minWidth = `${Math.floor(100 / options.length)}%` as const;
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
@@ -29,12 +31,11 @@ export function SegmentedControl<Value extends string>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && getTint(colors.accent)]}
+            style={[styles.segment, { minWidth }, isSelected && getTint(colors.accent)]}
           >
             <Text
               variant="label"
               color={isSelected ? colors.accent : colors.textSecondary}
-              maxFontSizeMultiplier={1.4}
               isCentered
             >
               {option.label}
@@ -49,6 +50,7 @@ export function SegmentedControl<Value extends string>({
 const styles = StyleSheet.create({
   track: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     padding: 3,
     borderRadius: radii.control,
     borderWidth: 1,
@@ -56,7 +58,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   segment: {
-    flex: 1,
+    flexGrow: 1,
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
     paddingHorizontal: spacing.xs,

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '@/constants/theme';
 
 import { Text } from './Text';
+import { useIsLargeText } from './use-is-large-text';
 
 export interface Stat {
   label: string;
@@ -11,8 +12,19 @@ export interface Stat {
   color?: string;
 }
 
-/** Two or three figures side by side, with dividers. */
+/** Two or three figures side by side, with dividers. Large text gives each a line. */
 export function StatStrip({ stats }: { stats: readonly Stat[] }): ReactNode {
+  const isLargeText = useIsLargeText();
+  if (isLargeText) {
+    return stats.map(({ label, value, color }) => (
+      <Text key={label} variant="detail" color={colors.textSecondary}>
+        <Text variant="label" color={color}>
+          {value}
+        </Text>{' '}
+        {label}
+      </Text>
+    ));
+  }
   return (
     <View style={styles.strip}>
       {stats.map(({ label, value, color }, index) => (
@@ -20,7 +32,12 @@ export function StatStrip({ stats }: { stats: readonly Stat[] }): ReactNode {
           <Text variant="subheading" color={color} maxFontSizeMultiplier={1.4} isCentered>
             {value}
           </Text>
-          <Text variant="caption" color={colors.textMuted} maxFontSizeMultiplier={1.4} isCentered>
+          <Text
+            variant="caption"
+            color={colors.textSecondary}
+            maxFontSizeMultiplier={1.2}
+            isCentered
+          >
             {label}
           </Text>
         </View>
