@@ -12,11 +12,11 @@ import type { PointsSource } from '@/lib/domain/sailings/points-source';
 import { formatBonuses } from '@/lib/domain/sailings/upgrade';
 import { formatTier, getTierProgress } from '@/lib/domain/tiers';
 
+import { NoteLine } from './NoteLine';
 import { UpgradeSummary } from './UpgradeSummary';
 
 function ShownCabin({ reward }: { reward: Reward }): ReactNode {
   const { offer, tier, access } = reward;
-  const bonuses = formatBonuses(reward);
   const terms = [
     access === 'no_tier' && `From ${formatNumber(tier.minPoints)} pts`,
     formatGuests(offer.guestCount),
@@ -28,11 +28,6 @@ function ShownCabin({ reward }: { reward: Reward }): ReactNode {
         {CABIN_LABELS[offer.cabinType]}
       </Text>
       <Text variant="bodyStrong">{terms.join(' · ')}</Text>
-      {bonuses !== null && (
-        <Text variant="detail" color={colors.textSecondary}>
-          {bonuses}, with a next-cruise deposit made on board
-        </Text>
-      )}
     </>
   );
 }
@@ -47,6 +42,7 @@ interface RewardCardProps {
 /** The cabin that the points give on one sailing, and what more points would change. */
 export function RewardCard({ sailing, reward, standing, source }: RewardCardProps): ReactNode {
   const { tier } = getTierProgress(standing.tiers, standing.points);
+  const bonuses = reward.access === 'locked' ? null : formatBonuses(reward);
   const owner = source.params.tierId ? 'Exploring the' : 'At your';
   return (
     <Card isFlush>
@@ -63,10 +59,24 @@ export function RewardCard({ sailing, reward, standing, source }: RewardCardProp
         )}
       </View>
       {source.kind !== 'chart' && <UpgradeSummary sailing={sailing} standing={standing} />}
+      {bonuses !== null && (
+        <View style={styles.bonuses}>
+          <NoteLine
+            icon="gift-outline"
+            text={`The ${formatTier(reward.tier)} adds ${bonuses}, with a next-cruise deposit made on board`}
+          />
+        </View>
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   summary: { gap: spacing.xs, padding: spacing.lg },
+  bonuses: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
 });

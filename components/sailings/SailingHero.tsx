@@ -34,6 +34,7 @@ function Fact({ icon, text }: { icon: IconName; text: string }): ReactNode {
 export function SailingHero({ sailing }: { sailing: Departure }): ReactNode {
   const { ships } = useCatalog();
   const today = useToday();
+  const isDeparted = hasDeparted(sailing, today);
   const calendarBadge = useCalendarBadge(sailing);
   const { sailDate, nights, shipClass, region } = sailing;
   const categories = [
@@ -52,7 +53,9 @@ export function SailingHero({ sailing }: { sailing: Departure }): ReactNode {
         <Text role="heading" variant="heading">
           {getShipName(ships, sailing.shipId)}
         </Text>
-        <Text color={colors.textOnGradient}>{sailing.itinerary}</Text>
+        <Text variant="detail" color={colors.textOnGradient}>
+          {sailing.itinerary}
+        </Text>
       </View>
       <View style={styles.lines}>
         <Fact
@@ -61,10 +64,12 @@ export function SailingHero({ sailing }: { sailing: Departure }): ReactNode {
         />
         <Fact icon="location" text={sailing.homePort} />
       </View>
-      <Row isWrapping>
-        {hasDeparted(sailing, today) && <Badge label="Departed" isOnGradient />}
-        {calendarBadge && <Badge {...calendarBadge} isOnGradient />}
-      </Row>
+      {(isDeparted || calendarBadge) && (
+        <Row isWrapping>
+          {isDeparted && <Badge label="Departed" isOnGradient />}
+          {calendarBadge && <Badge {...calendarBadge} isOnGradient />}
+        </Row>
+      )}
     </Card>
   );
 }

@@ -58,7 +58,7 @@ test('FreePlay and onboard credit are shown with the deposit they need', async (
 
   expect(
     screen.getByText(
-      '$250 FreePlay + $50 onboard credit, with a next-cruise deposit made on board',
+      'The 2,500 tier adds $250 FreePlay + $50 onboard credit, with a next-cruise deposit made on board',
     ),
   ).toBeOnTheScreen();
 });
