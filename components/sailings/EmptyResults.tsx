@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useCatalog, useCatalogStatus } from '@/lib/catalog/hooks';
 import { formatCount } from '@/lib/domain/format';
-import type { FilterIndex } from '@/lib/domain/sailings/filter-index';
+import { applyFilters, type FilterIndex } from '@/lib/domain/sailings/filter-index';
 import { findFilterToLoosen } from '@/lib/domain/sailings/filter-options';
 import {
   clearFilter,
@@ -11,6 +11,7 @@ import {
   EMPTY_FILTERS,
   FILTER_LABELS,
 } from '@/lib/domain/sailings/filter-set';
+import type { Listing } from '@/lib/domain/sailings/listings';
 import type { PointsSource } from '@/lib/domain/sailings/points-source';
 import { formatTier } from '@/lib/domain/tiers';
 
@@ -19,17 +20,18 @@ import { useFilters, useSetBrowserState } from './browser-store';
 interface EmptyResultsProps {
   index: FilterIndex;
   source: PointsSource;
-  lockedCount: number;
+  lockedListings: readonly Listing[];
 }
 
 /** Explains why a chart that has loaded shows no sailing, and offers the step that changes it. */
-export function EmptyResults({ index, source, lockedCount }: EmptyResultsProps): ReactNode {
+export function EmptyResults({ index, source, lockedListings }: EmptyResultsProps): ReactNode {
   const { ships } = useCatalog();
   const { refresh } = useCatalogStatus();
   const filters = useFilters();
   const setBrowserState = useSetBrowserState();
+  const showLocked = (): void => setBrowserState({ isLockedShown: true });
 
-  if (index.items.length === 0 && lockedCount > 0) {
+  if (index.items.length === 0 && lockedListings.length > 0) {
     const tier = formatTier(source.tier);
     const hasFlyer = source.tier?.hasFlyer;
     return (
@@ -39,12 +41,9 @@ export function EmptyResults({ index, source, lockedCount }: EmptyResultsProps):
         message={
           hasFlyer
             ? `Every sailing of the ${tier} has departed. Other tiers still have some.`
-            : `Tidemark doesn’t have the ${tier}’s list yet. Other tiers give an idea of it.`
+            : `Until the ${tier}’s list is out, other tiers give an idea of it.`
         }
-        action={{
-          label: 'Show other tiers',
-          onPress: () => setBrowserState({ isLockedShown: true }),
-        }}
+        action={{ label: 'Show other tiers', onPress: showLocked }}
       />
     );
   }
@@ -55,6 +54,18 @@ export function EmptyResults({ index, source, lockedCount }: EmptyResultsProps):
         title="No upcoming sailings"
         message="This chart lists nothing that has yet to sail. A newer one may be out."
         action={{ label: 'Check for updates', icon: 'refresh', onPress: refresh }}
+      />
+    );
+  }
+
+  const lockedMatchCount = applyFilters(lockedListings, filters, ships).length;
+  if (lockedMatchCount > 0) {
+    return (
+      <EmptyState
+        icon="lock-closed-outline"
+        title="None at your tier"
+        message={`${formatCount(lockedMatchCount, 'sailing matches', 'sailings match')} at other tiers.`}
+        action={{ label: 'Show other tiers', onPress: showLocked }}
       />
     );
   }

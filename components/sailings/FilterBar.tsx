@@ -1,9 +1,11 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
+import { IconButton } from '@/components/ui/IconButton';
 import { SearchField } from '@/components/ui/SearchField';
+import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import { sizes, spacing } from '@/constants/theme';
 import {
   EMPTY_FILTERS,
@@ -21,6 +23,9 @@ import { useFilters, useSetBrowserState } from './browser-store';
 import { getFilterHref } from './hrefs';
 import { usePasteLink, useReceiveLink } from './use-shared-links';
 
+/** In a shorter window the search field is a button until it is used, to leave room for results. */
+const MIN_SEARCH_FIELD_WINDOW_HEIGHT = 640;
+
 /** The search field, the filters that can be added, and the filters that are set. */
 export function FilterBar({ params }: { params: PointsParams }): ReactNode {
   const filters = useFilters();
@@ -28,6 +33,11 @@ export function FilterBar({ params }: { params: PointsParams }): ReactNode {
   const receiveLink = useReceiveLink();
   const pasteLink = usePasteLink();
   const activeCount = listActiveFilterKeys(filters).length;
+  const { height } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
+  const [isSearching, setIsSearching] = useState(false);
+  const hasRoom = height >= MIN_SEARCH_FIELD_WINDOW_HEIGHT && !isLargeText;
+  const isSearchShown = hasRoom || isSearching || filters.query !== '';
 
   function handleSearch(text: string): void {
     if (parseSharedLink(text).status !== 'not_a_link') return receiveLink(text);
@@ -36,14 +46,19 @@ export function FilterBar({ params }: { params: PointsParams }): ReactNode {
 
   return (
     <View style={styles.bar}>
-      <View style={styles.search}>
-        <SearchField
-          label="Search sailings"
-          placeholder="Ship, port, region or itinerary"
-          value={filters.query}
-          onChangeText={handleSearch}
-        />
-      </View>
+      {isSearchShown && (
+        <View style={styles.search}>
+          <SearchField
+            label="Search sailings"
+            placeholder={isLargeText ? 'Search' : 'Ship, port, region or itinerary'}
+            autoFocus={isSearching}
+            onFocus={() => setIsSearching(true)}
+            onBlur={() => setIsSearching(false)}
+            value={filters.query}
+            onChangeText={handleSearch}
+          />
+        </View>
+      )}
       <ScrollView
         // Remounting returns the row to its start, where Clear all is.
         key={activeCount}
@@ -52,6 +67,14 @@ export function FilterBar({ params }: { params: PointsParams }): ReactNode {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.chips}
       >
+        {!isSearchShown && (
+          <IconButton
+            variant="raised"
+            icon="search"
+            label="Search"
+            onPress={() => setIsSearching(true)}
+          />
+        )}
         {activeCount > 1 && (
           <Chip
             label="Clear all"
@@ -84,5 +107,5 @@ export function FilterBar({ params }: { params: PointsParams }): ReactNode {
 const styles = StyleSheet.create({
   bar: { paddingBottom: spacing.xs },
   search: { paddingHorizontal: sizes.gutter, paddingBottom: spacing.xs },
-  chips: { gap: spacing.sm, paddingHorizontal: sizes.gutter },
+  chips: { alignItems: 'center', gap: spacing.sm, paddingHorizontal: sizes.gutter },
 });

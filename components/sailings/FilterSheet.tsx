@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
@@ -53,6 +54,15 @@ function Options({
   const [initialValues] = useState(filterKey === 'nights' ? [] : filters[filterKey]);
   const options = listFilterOptions(index, filters, filterKey, ships, initialValues);
 
+  if (options.length === 0) {
+    return (
+      <EmptyState
+        icon="funnel-outline"
+        title="Nothing to filter"
+        message="No sailings are listed for this tier. Close this and show other tiers."
+      />
+    );
+  }
   return (
     <ListGroup>
       {options.map((option) => (
@@ -129,7 +139,7 @@ export function FilterSheet({ filterKey, source }: FilterSheetProps): ReactNode 
         </Row>
       }
     >
-      {filterKey === 'region' && (
+      {filterKey === 'region' && index.items.length > 0 && (
         <SegmentedControl
           label="Sort regions"
           options={REGION_ORDERS}

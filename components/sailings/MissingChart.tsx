@@ -9,6 +9,7 @@ import { useCatalog, useCatalogStatus } from '@/lib/catalog/hooks';
 import { formatChartName, type PointsSource } from '@/lib/domain/sailings/points-source';
 
 import { getPointsSourceHref } from './hrefs';
+import { SailingRowSkeletons } from './SailingRowSkeletons';
 
 export function SailingSkeletons({ heights }: { heights: readonly number[] }): ReactNode {
   return (
@@ -31,9 +32,7 @@ export function MissingChart({ source, isLoading }: MissingChartProps): ReactNod
   const { fetchedAt, refresh } = useCatalogStatus();
   const retry = { label: 'Try again', icon: 'refresh', onPress: refresh } as const;
 
-  if (isLoading) {
-    return <SailingSkeletons heights={[136, 136, 136, 136]} />;
-  }
+  if (isLoading) return <SailingRowSkeletons />;
   if (fetchedAt === null || source.chart) {
     return (
       <EmptyState

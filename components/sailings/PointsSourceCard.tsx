@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { PreviewBadge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { LabelledSwitch, SwitchRow } from '@/components/ui/ListRow';
@@ -10,8 +9,10 @@ import { Row } from '@/components/ui/Row';
 import { ShipBackdrop } from '@/components/ui/ShipBackdrop';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import { colors, getTint, sizes, spacing } from '@/constants/theme';
 import { useCatalog } from '@/lib/catalog/hooks';
+import { shortenShipName } from '@/lib/domain/catalog';
 import type { PointsSource } from '@/lib/domain/sailings/points-source';
 import { formatTier } from '@/lib/domain/tiers';
 
@@ -32,86 +33,76 @@ function ExploringBar(): ReactNode {
   );
 }
 
+function LockedSwitch(): ReactNode {
+  const isLockedShown = useBrowserState((state) => state.isLockedShown);
+  const setBrowserState = useSetBrowserState();
+  const isLargeText = useIsLargeText();
+  const switchProps = {
+    title: 'Show locked sailings',
+    value: isLockedShown,
+    onChange: (value: boolean) => setBrowserState({ isLockedShown: value }),
+  };
+  if (isLargeText) return <SwitchRow {...switchProps} title="Show locked" />;
+  return (
+    <View style={styles.switch}>
+      <LabelledSwitch {...switchProps} />
+      <View aria-hidden>
+        <Text variant="caption">Show locked</Text>
+      </View>
+    </View>
+  );
+}
+
 interface PointsSourceCardProps {
   source: PointsSource;
   hasLockedSailings: boolean;
-  /** Takes one line, so that filtered or empty results start higher on the screen. */
-  isCompact: boolean;
 }
 
 /** Says whose points the list uses, and lets the user change that. */
-export function PointsSourceCard({
-  source,
-  hasLockedSailings,
-  isCompact,
-}: PointsSourceCardProps): ReactNode {
+export function PointsSourceCard({ source, hasLockedSailings }: PointsSourceCardProps): ReactNode {
   const ship = useCatalog().ships.find(({ id }) => id === source.cruise?.shipId);
-  const setBrowserState = useSetBrowserState();
-  const lockedSwitch = {
-    title: 'Show locked sailings',
-    value: useBrowserState((state) => state.isLockedShown),
-    onChange: (isLockedShown: boolean) => setBrowserState({ isLockedShown }),
-  };
-  const headline = source.kind === 'chart' && !source.tier ? 'Every tier' : formatTier(source.tier);
-  const description = `${source.title} · ${source.detail}`;
+  const isLargeText = useIsLargeText();
+  const isChart = source.kind === 'chart';
+  const headline = isChart && !source.tier ? 'Every tier' : formatTier(source.tier);
+  // The results' caption names the chart.
+  const description = isChart
+    ? source.detail
+    : `${shortenShipName(source.title)} · ${source.detail}`;
 
   return (
     <Card isFlush>
       <Row gap={0}>
         <ShipBackdrop shipClass={ship?.class} hasShip={false} />
         <Touchable
-          aria-label={`Whose points: ${headline}, ${description}`}
+          aria-label={`Whose points: ${headline}, ${source.title} · ${source.detail}`}
           onPress={() => router.navigate(getPointsSourceHref(source.params))}
           style={styles.summary}
         >
-          <Row isSpread={!isCompact} gap={spacing.xxs}>
-            <Row isWrapping style={styles.shrinking}>
-              <Text variant={isCompact ? 'subheading' : 'heading'}>{headline}</Text>
-              {source.isPreview && !isCompact && <PreviewBadge isOnGradient />}
-            </Row>
-            <Row gap={spacing.xxs}>
-              {!isCompact && (
-                <Text variant="label" maxFontSizeMultiplier={1.2}>
-                  Change
-                </Text>
-              )}
-              <Icon name="chevron-forward" size={16} color={colors.text} />
-            </Row>
+          <Row gap={6}>
+            <Text variant="subheading" maxFontSizeMultiplier={1.6}>
+              {headline}
+            </Text>
+            <Icon name="chevron-down-circle" size={18} color={colors.textOnGradient} />
           </Row>
-          {!isCompact && (
-            <Text variant="detail" color={colors.textOnGradient}>
-              {description}
-            </Text>
-          )}
+          <Text variant="detail" color={colors.textOnGradient}>
+            {description}
+          </Text>
         </Touchable>
-        {isCompact && hasLockedSailings && (
-          <View style={styles.compactSwitch}>
-            <Text aria-hidden variant="caption" maxFontSizeMultiplier={1.2}>
-              Show locked
-            </Text>
-            <LabelledSwitch {...lockedSwitch} />
-          </View>
-        )}
+        {hasLockedSailings && !isLargeText && <LockedSwitch />}
       </Row>
       {source.params.tierId && <ExploringBar />}
-      {!isCompact && hasLockedSailings && <SwitchRow {...lockedSwitch} />}
+      {hasLockedSailings && isLargeText && <LockedSwitch />}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  summary: {
-    flex: 1,
-    gap: spacing.xxs,
-    paddingVertical: spacing.md,
-    paddingLeft: spacing.lg,
-    paddingRight: spacing.md,
-  },
+  summary: { flex: 1, paddingVertical: 10, paddingLeft: spacing.lg, paddingRight: spacing.md },
   shrinking: { flexShrink: 1 },
-  compactSwitch: {
-    flexDirection: 'row',
+  switch: {
     alignItems: 'center',
-    gap: spacing.sm,
+    gap: spacing.xxs,
+    paddingVertical: spacing.xs,
     paddingRight: spacing.md,
   },
   exploring: {

@@ -11,15 +11,23 @@ import { formatCount } from '@/lib/domain/format';
 import { SORT_LABELS, type SortKey } from '@/lib/domain/sailings/sorting';
 
 import { useSetBrowserState } from './browser-store';
+import { useChartCaption } from './use-chart-caption';
 
 interface ResultsHeaderProps {
+  chartId: string;
   count: number;
   sortKey: SortKey;
   sortKeys: readonly SortKey[];
 }
 
-export function ResultsHeader({ count, sortKey, sortKeys }: ResultsHeaderProps): ReactNode {
+export function ResultsHeader({
+  chartId,
+  count,
+  sortKey,
+  sortKeys,
+}: ResultsHeaderProps): ReactNode {
   const setBrowserState = useSetBrowserState();
+  const chartCaption = useChartCaption(chartId);
   const [isSortOpen, setIsSortOpen] = useState(false);
 
   function handleSort(key: SortKey): void {
@@ -29,10 +37,15 @@ export function ResultsHeader({ count, sortKey, sortKeys }: ResultsHeaderProps):
 
   return (
     <View>
-      <Row isSpread isWrapping gap={0} style={styles.line}>
-        <Text role="heading" variant="heading">
-          {formatCount(count, 'sailing')}
-        </Text>
+      <Row isWrapping gap={0} style={styles.line}>
+        <View style={styles.titles}>
+          <Text role="heading" variant="subheading" maxFontSizeMultiplier={1.6}>
+            {formatCount(count, 'sailing')}
+          </Text>
+          <Text variant="caption" color={colors.textMuted}>
+            {chartCaption}
+          </Text>
+        </View>
         <Touchable
           aria-label={`Sort: ${SORT_LABELS[sortKey]}`}
           aria-expanded={isSortOpen}
@@ -64,6 +77,7 @@ export function ResultsHeader({ count, sortKey, sortKeys }: ResultsHeaderProps):
 
 const styles = StyleSheet.create({
   line: { paddingHorizontal: spacing.xs },
+  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 170 },
   sort: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
@@ -74,6 +88,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     columnGap: spacing.sm,
-    paddingBottom: spacing.sm,
+    paddingTop: spacing.xs,
   },
 });

@@ -10,20 +10,16 @@ import { Screen } from '@/components/ui/Screen';
 import { useCatalog } from '@/lib/catalog/hooks';
 import type { Chart, Sailing } from '@/lib/domain/catalog';
 import { getReward, type Standing } from '@/lib/domain/sailings/listings';
-import {
-  describePreview,
-  formatChartName,
-  type PointsSource,
-} from '@/lib/domain/sailings/points-source';
+import { describePreview, type PointsSource } from '@/lib/domain/sailings/points-source';
 import { describeDeparture } from '@/lib/domain/sailings/saved';
 import { getSailingShareFilters } from '@/lib/domain/sailings/shared-link';
-import { useServices } from '@/lib/services/services';
 
 import { useFilters } from './browser-store';
 import { RewardCard } from './RewardCard';
 import { RewardTable } from './RewardTable';
 import { SailingHero } from './SailingHero';
 import { SailingTerms } from './SailingTerms';
+import { useChartCaption } from './use-chart-caption';
 import { useShareFilters } from './use-shared-links';
 
 interface SailingDetailProps {
@@ -34,7 +30,7 @@ interface SailingDetailProps {
 
 export function SailingDetail({ sailing, chart, source }: SailingDetailProps): ReactNode {
   const { ships } = useCatalog();
-  const { catalogLabel } = useServices().config;
+  const chartCaption = useChartCaption(chart.id);
   const filters = useFilters();
   const shareFilters = useShareFilters();
   const { isSaved, toggleSave } = useSaveToggle(sailing);
@@ -56,7 +52,7 @@ export function SailingDetail({ sailing, chart, source }: SailingDetailProps): R
   return (
     <Screen
       title="Sailing"
-      subtitle={[formatChartName(chart.id), catalogLabel].filter(Boolean).join(' · ')}
+      subtitle={chartCaption}
       footer={
         <Row isWrapping>
           <Button

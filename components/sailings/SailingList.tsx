@@ -103,7 +103,7 @@ export function SailingList({
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.sm, paddingTop: spacing.xs },
-  month: { paddingTop: spacing.sm, paddingBottom: 10 },
+  header: { gap: spacing.sm, paddingVertical: spacing.xs },
+  month: { paddingVertical: spacing.sm },
   row: { paddingBottom: spacing.sm },
 });

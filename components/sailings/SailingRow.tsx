@@ -49,7 +49,7 @@ function RewardStrip({ reward }: { reward: Reward }): ReactNode {
         />
         {detail !== null && (
           <Text
-            variant={isUpgrade ? 'label' : 'caption'}
+            variant={isUpgrade ? 'label' : 'detail'}
             color={isUpgrade ? colors.accent : colors.textSecondary}
           >
             {detail}

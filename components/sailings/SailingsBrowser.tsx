@@ -12,7 +12,7 @@ import { getSourceKey, type PointsSource } from '@/lib/domain/sailings/points-so
 import { insertMonthHeaders, listSortKeys, sortListings } from '@/lib/domain/sailings/sorting';
 
 import { useBrowserState, useFilters } from './browser-store';
-import { CatalogCaption } from './CatalogCaption';
+import { CatalogNotices } from './CatalogNotices';
 import { EmptyResults } from './EmptyResults';
 import { FilterBar } from './FilterBar';
 import { getSavedHref } from './hrefs';
@@ -28,7 +28,7 @@ export function SailingsBrowser({ source }: { source: PointsSource }): ReactNode
   const { ships } = useCatalog();
   const filters = useFilters();
   const chosenSortKey = useBrowserState((state) => state.sortKey);
-  const { chartSailings, index, lockedCount } = useListingIndex(source);
+  const { chartSailings, index, lockedListings } = useListingIndex(source);
   const shareFilters = useShareFilters();
   useApplyPendingLink(chartSailings);
 
@@ -37,7 +37,6 @@ export function SailingsBrowser({ source }: { source: PointsSource }): ReactNode
   const listings = sortListings(selectMatches(index, filters), sortKey);
   const activeKeys = listActiveFilterKeys(filters);
   const isReady = chartSailings.status === 'ready';
-  const isCompact = isReady && (activeKeys.length > 0 || listings.length === 0);
 
   function handleShare(): void {
     const labels = activeKeys.map((key) => describeFilter(filters, key, ships));
@@ -76,21 +75,22 @@ export function SailingsBrowser({ source }: { source: PointsSource }): ReactNode
           <>
             <LinkNotices />
             {(source.chart || source.kind !== 'chart') && (
-              <PointsSourceCard
-                source={source}
-                hasLockedSailings={lockedCount > 0}
-                isCompact={isCompact}
-              />
+              <PointsSourceCard source={source} hasLockedSailings={lockedListings.length > 0} />
             )}
-            <CatalogCaption source={source} isCompact={isCompact} />
-            {listings.length > 0 && (
-              <ResultsHeader count={listings.length} sortKey={sortKey} sortKeys={sortKeys} />
+            <CatalogNotices source={source} />
+            {source.chart && listings.length > 0 && (
+              <ResultsHeader
+                chartId={source.chart.id}
+                count={listings.length}
+                sortKey={sortKey}
+                sortKeys={sortKeys}
+              />
             )}
           </>
         }
         emptyState={
           isReady ? (
-            <EmptyResults index={index} source={source} lockedCount={lockedCount} />
+            <EmptyResults index={index} source={source} lockedListings={lockedListings} />
           ) : (
             <MissingChart source={source} isLoading={chartSailings.status === 'loading'} />
           )

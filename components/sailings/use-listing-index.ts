@@ -15,7 +15,8 @@ export interface ListingIndex {
   chartSailings: ChartSailings;
   /** The listings before any filter. It is empty until the chart is ready. */
   index: FilterIndex<Listing>;
-  lockedCount: number;
+  /** The listings that the user's tier lacks, whether or not `index` includes them. */
+  lockedListings: Listing[];
 }
 
 export function useListingIndex({ chart, tiers, points, canEarn }: PointsSource): ListingIndex {
@@ -33,6 +34,6 @@ export function useListingIndex({ chart, tiers, points, canEarn }: PointsSource)
   return {
     chartSailings,
     index: createFilterIndex(isLockedShown ? listings : available, ships),
-    lockedCount: listings.length - available.length,
+    lockedListings: listings.filter(({ access }) => access === 'locked'),
   };
 }

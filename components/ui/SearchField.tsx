@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { colors, radii, sizes, spacing } from '@/constants/theme';
 
@@ -7,7 +7,7 @@ import { fieldStyles, INPUT_APPEARANCE } from './Field';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
-interface SearchFieldProps {
+interface SearchFieldProps extends Pick<TextInputProps, 'autoFocus' | 'onFocus' | 'onBlur'> {
   label: string;
   placeholder: string;
   value: string;

@@ -54,6 +54,13 @@ function pressButton(name: string | RegExp): (page: Page) => Promise<void> {
   return (page) => page.getByRole('button', { name }).first().click();
 }
 
+async function searchSailings(page: Page, query: string): Promise<void> {
+  const button = page.getByRole('button', { name: 'Search', exact: true });
+  const field = page.getByRole('searchbox');
+  await button.or(field).first().click();
+  await field.fill(query);
+}
+
 const BROWSER = { path: '/sailings', records: RECORDS };
 const LINKED = { records: RECORDS, preferences: PLUS };
 
@@ -77,10 +84,16 @@ export const scenarios: Scenario[] = [
     name: 'sailings-locked',
     ...BROWSER,
     prepare: async (page) => {
-      await page.getByRole('searchbox').fill('odyssey bahamas');
+      await searchSailings(page, 'odyssey bahamas');
       await page.getByRole('switch').first().click();
     },
   },
+  {
+    name: 'sailings-only-locked',
+    ...LINKED,
+    path: getLinkPath('ship=odyssey&region=Bahamas&month=2026-10'),
+  },
+  { name: 'sailings-filter-empty', records: DRAFT_RECORDS, path: '/sailing-filter?filter=region' },
   {
     name: 'sailings-filtered',
     ...LINKED,

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { buildCertificate, buildCruise, buildTiers } from '@/test/support/builders';
 import { buildCatalogReply } from '@/test/support/catalog-reply';
@@ -9,6 +10,14 @@ import {
   renderSailings,
 } from '@/test/support/catalog-screens';
 import { flushUpdates, press, typeText } from '@/test/support/render-app';
+
+const DEFAULT_WINDOW = Dimensions.get('window');
+
+function setWindowHeight(height: number) {
+  act(() => Dimensions.set({ window: { ...DEFAULT_WINDOW, height } }));
+}
+
+afterEach(() => setWindowHeight(DEFAULT_WINDOW.height));
 
 async function selectOptions(filterName: string, ...optionNames: RegExp[]) {
   await press(filterName);
@@ -78,6 +87,46 @@ describe('filters', () => {
     await press('Clear the Cabin filter');
 
     expect(listShownShips()).toEqual(['Anthem', 'Voyager']);
+  });
+
+  test('a search that only other tiers satisfy offers their sailings', async () => {
+    await renderSailings();
+    await typeText('Search sailings', 'icon');
+    expect(screen.getByText('1 sailing matches at other tiers.')).toBeOnTheScreen();
+
+    await press('Show other tiers');
+
+    expect(listShownShips()).toEqual(['Icon']);
+  });
+
+  test('a filter with no options says so', async () => {
+    const sailings = [{ offers: [null, null, 'balcony', null] }];
+    await renderSailings({ catalog: buildCatalogReply({ charts: [{ sailings }] }) });
+
+    await press('Region');
+
+    expect(screen.getByRole('heading', { name: 'Nothing to filter' })).toBeOnTheScreen();
+  });
+
+  test('a short window opens the search field from a button', async () => {
+    await renderSailings();
+    setWindowHeight(568);
+    expect(screen.queryByLabelText('Search sailings')).toBeNull();
+
+    await press('Search');
+    await typeText('Search sailings', 'oasis');
+
+    expect(listShownShips()).toEqual(['Oasis']);
+  });
+
+  test('an unknown class and region are not named as one', async () => {
+    const sailings = [{ shipClass: 'Other', region: 'Other' }];
+    await renderSailings({ catalog: buildCatalogReply({ charts: [{ sailings }] }) });
+    expect(getSailingRow('Oasis')).not.toHaveTextContent(/Other/);
+
+    await press('Class');
+
+    expect(screen.getByRole('checkbox', { name: 'Other ships, 1 sailing' })).toBeOnTheScreen();
   });
 });
 
