@@ -6,13 +6,15 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Sortable from 'react-native-sortables';
 
 import { getSailingsHref } from '@/components/sailings/hrefs';
+import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { IconButton } from '@/components/ui/IconButton';
+import { Row } from '@/components/ui/Row';
 import { ScreenFrame, screenStyles } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Text } from '@/components/ui/Text';
 import { colors, spacing } from '@/constants/theme';
 import { useChartSailings } from '@/lib/catalog/hooks';
+import { formatCount } from '@/lib/domain/format';
 import type { PointsSource } from '@/lib/domain/sailings/points-source';
 import { moveSave } from '@/lib/domain/sailings/saved';
 import { formatTier } from '@/lib/domain/tiers';
@@ -47,16 +49,6 @@ export function SavedSailings({ source }: { source: PointsSource }): ReactNode {
             ? `${formatTier(source.tier)} · ${source.title}`
             : undefined
         }
-        actions={
-          canReorder && (
-            <IconButton
-              icon={isReordering ? 'checkmark' : 'swap-vertical'}
-              label={isReordering ? 'Done' : 'Reorder'}
-              color={isReordering ? colors.accent : colors.text}
-              onPress={() => setIsReordering(!isReordering)}
-            />
-          )
-        }
       />
       <Animated.ScrollView
         ref={scrollableRef}
@@ -69,7 +61,7 @@ export function SavedSailings({ source }: { source: PointsSource }): ReactNode {
           <EmptyState
             icon="heart-outline"
             title="No saved sailings"
-            message="Tap the heart on a sailing you would take. It stays here with its cabin at your current points."
+            message="Tap the heart on a sailing you would take, and follow its cabin here."
             action={{
               label: 'Browse sailings',
               onPress: () => router.dismissTo(getSailingsHref(source.params)),
@@ -78,6 +70,20 @@ export function SavedSailings({ source }: { source: PointsSource }): ReactNode {
         ) : (
           <>
             <DepartedBanner saves={saves} />
+            {canReorder && (
+              <Row isSpread isWrapping gap={0} style={styles.toolbar}>
+                <Text role="heading" variant="subheading">
+                  {formatCount(saves.length, 'sailing')}
+                </Text>
+                <Button
+                  variant="plain"
+                  isCompact
+                  icon={isReordering ? 'checkmark' : 'reorder-three'}
+                  label={isReordering ? 'Done' : 'Reorder'}
+                  onPress={() => setIsReordering(!isReordering)}
+                />
+              </Row>
+            )}
             <Sortable.Grid
               key={failedMoveCount}
               data={[...saves]}
@@ -115,5 +121,6 @@ export function SavedSailings({ source }: { source: PointsSource }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  toolbar: { marginVertical: -spacing.md, marginLeft: spacing.xs, marginRight: -spacing.sm },
   hint: { flexShrink: 0 },
 });
