@@ -167,5 +167,9 @@ const styles = StyleSheet.create({
   dots: { justifyContent: 'center', paddingTop: spacing.sm, paddingBottom: spacing.md },
   dot: { width: 8, height: 8, borderRadius: radii.pill, backgroundColor: colors.borderStrong },
   currentDot: { width: 24, backgroundColor: colors.accent },
-  secondary: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  secondary: {
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xxl,
+  },
 });

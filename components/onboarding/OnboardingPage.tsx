@@ -47,7 +47,7 @@ export function OnboardingPage({
   isCurrent,
 }: OnboardingPageProps): ReactNode {
   return (
-    <View aria-hidden={!isCurrent} style={{ width }}>
+    <View aria-hidden={!isCurrent} style={[styles.container, { width }]}>
       <ScrollView contentContainerStyle={styles.page}>
         <ScaleToFit>
           <Illustration />
@@ -66,6 +66,7 @@ export function OnboardingPage({
 }
 
 const styles = StyleSheet.create({
+  container: { flexGrow: 1 },
   page: {
     flexGrow: 1,
     justifyContent: 'center',
@@ -81,5 +82,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   illustration: { position: 'absolute', width: ILLUSTRATION_WIDTH },
-  text: { gap: spacing.sm },
+  text: { gap: spacing.sm, maxWidth: ILLUSTRATION_WIDTH, alignSelf: 'center' },
 });
