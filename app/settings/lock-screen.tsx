@@ -5,7 +5,7 @@ import { Screen } from '@/components/ui/Screen';
 
 export default function LockScreenSettingsRoute(): ReactNode {
   return (
-    <Screen title="Settings">
+    <Screen title="Lock screen">
       <LockScreenSettings />
     </Screen>
   );

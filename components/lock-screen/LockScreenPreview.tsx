@@ -17,11 +17,15 @@ const MAX_FULL_SIZE_VALUE_LENGTH = '99,999'.length;
 
 /** Mirrors `CruiseCard` in targets/widget/CruiseViews.swift. */
 function ActivityCard({ entry }: { entry: LockScreenEntry }): ReactNode {
-  const valueVariant = entry.value.length > MAX_FULL_SIZE_VALUE_LENGTH ? 'caption' : 'bodyStrong';
+  const isValueLong = entry.value.length > MAX_FULL_SIZE_VALUE_LENGTH;
   return (
     <Row gap={spacing.md} style={styles.card}>
-      <ProgressRing fraction={entry.fraction} size={76} strokeWidth={6}>
-        <Text aria-label={entry.headline} variant={valueVariant} allowFontScaling={false}>
+      <ProgressRing fraction={entry.fraction} size={isValueLong ? 84 : 72} strokeWidth={6}>
+        <Text
+          aria-label={entry.headline}
+          variant={isValueLong ? 'caption' : 'bodyStrong'}
+          allowFontScaling={false}
+        >
           {entry.value}
         </Text>
       </ProgressRing>
@@ -71,7 +75,7 @@ export function LockScreenPreview({ entry, emptyMessage }: LockScreenPreviewProp
     <LinearGradient colors={WALLPAPER} style={styles.wallpaper}>
       <View aria-hidden style={styles.clock}>
         <Icon name="lock-closed" size={14} color={colors.textOnGradient} />
-        <Text variant="title" color={colors.textOnGradient} isTabular>
+        <Text variant="display" color={colors.textOnGradient} isTabular>
           {formatTime(now)}
         </Text>
       </View>
@@ -90,13 +94,11 @@ export function LockScreenPreview({ entry, emptyMessage }: LockScreenPreviewProp
 
 const styles = StyleSheet.create({
   wallpaper: {
-    margin: spacing.md,
-    marginTop: 0,
     padding: spacing.md,
-    gap: spacing.md,
-    borderRadius: radii.control,
+    gap: spacing.lg,
+    borderRadius: radii.card,
   },
-  clock: { alignItems: 'center', gap: spacing.xxs, paddingTop: spacing.xs },
+  clock: { alignItems: 'center', gap: spacing.xxs, paddingTop: spacing.sm },
   card: { padding: spacing.md, borderRadius: radii.card, backgroundColor: colors.background },
   notification: { gap: spacing.xs, paddingBottom: spacing.lg },
   text: { flex: 1, gap: spacing.xxs },

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { SwitchRow } from '@/components/ui/ListRow';
-import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import { colors, spacing } from '@/constants/theme';
 import { useCatalog } from '@/lib/catalog/hooks';
 import { formatShortDate } from '@/lib/domain/dates';
 import { getLockScreenState, type LockScreenEntry } from '@/lib/domain/lock-screen';
@@ -35,20 +36,26 @@ export function LockScreenSettings(): ReactNode {
   const activeEntry = entries?.find(({ phase }) => phase === 'active');
 
   return (
-    <Section title="Lock screen" footnote={`Offer codes never show there. ${PLATFORM_HINT}`}>
+    <>
+      <LockScreenPreview
+        entry={isEnabled && activeEntry?.date === today ? activeEntry : null}
+        emptyMessage={getEmptyMessage(isEnabled, activeEntry)}
+      />
       <Card isFlush>
         <SwitchRow
-          icon="phone-portrait-outline"
           title="Show my points"
           subtitle="Visible without unlocking"
           value={isEnabled}
           onChange={(isLockScreenEnabled) => savePreferences({ isLockScreenEnabled })}
         />
-        <LockScreenPreview
-          entry={isEnabled && activeEntry?.date === today ? activeEntry : null}
-          emptyMessage={getEmptyMessage(isEnabled, activeEntry)}
-        />
       </Card>
-    </Section>
+      <Text variant="detail" color={colors.textMuted} style={styles.footnote}>
+        Offer codes never show there. {PLATFORM_HINT}
+      </Text>
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  footnote: { paddingHorizontal: spacing.xs },
+});

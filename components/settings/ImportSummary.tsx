@@ -1,3 +1,4 @@
+import { usePreventRemove } from 'expo-router/react-navigation';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
@@ -48,6 +49,9 @@ export function ImportSummary({ backup, onClose }: ImportSummaryProps): ReactNod
   const showToast = useShowToast();
   const { counts, changes } = planImport(useStore(snapshotStore), backup.snapshot);
   const hasChanges = changes.length > 0;
+
+  // The summary looks like a screen of its own, so Back returns to the backup screen.
+  usePreventRemove(true, onClose);
 
   async function confirmImport(): Promise<void> {
     const isSaved = await awaitWrite(

@@ -40,9 +40,15 @@ export function SyncScreen(): ReactNode {
 
   return (
     <Screen title="Sync" footer={footer}>
-      <EmptyState isCompact icon={icon} color={color} title={title} message={detail} />
+      <EmptyState
+        isCompact
+        icon={icon}
+        color={color}
+        title={title}
+        message={issue ? `${detail}.\n${lastSyncedText}.` : detail}
+      />
       {nextStep !== null && <Banner tone="warning" title="What to do" message={nextStep} />}
-      <Section title="How it works" detail={issue ? lastSyncedText : undefined}>
+      <Section title="How it works">
         <ListGroup>
           <ListRow
             icon="phone-portrait"

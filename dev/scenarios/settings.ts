@@ -59,6 +59,26 @@ export const scenarios: Scenario[] = [
   },
   { name: 'settings-reminders', path: '/settings/reminders', records },
   { name: 'settings-lock-screen', path: '/settings/lock-screen', records },
+  { name: 'settings-lock-screen-no-cruise', path: '/settings/lock-screen' },
+  {
+    name: 'settings-lock-screen-upcoming',
+    path: '/settings/lock-screen',
+    records,
+    now: '2026-07-01T12:00',
+  },
+  {
+    name: 'settings-lock-screen-off',
+    path: '/settings/lock-screen',
+    preferences: { isLockScreenEnabled: false },
+  },
+  {
+    name: 'settings-lock-screen-largest',
+    path: '/settings/lock-screen',
+    records: {
+      cruises: [buildCruise({ shipId: 'independence' })],
+      pointEntries: [buildPointEntry({ balance: 1_000_000 })],
+    },
+  },
   { name: 'settings-about', path: '/about' },
   { name: 'settings-delete-data', path: '/settings/delete-data', records },
 

@@ -96,6 +96,15 @@ describe('backup', () => {
     expect((await app.readRecords()).cruises).toMatchObject([{ notes: 'secret note' }]);
   });
 
+  test('returns from the summary to the backup screen on Back', async () => {
+    const { services } = await renderApp({ path: '/settings/backup' });
+    await pickBackupFile(services, BACKUP_TEXT);
+
+    await press('Back');
+
+    expect(screen.getByRole('button', { name: 'Import a backup' })).toBeOnTheScreen();
+  });
+
   test('keeps the summary open when the disk is full', async () => {
     const app = await renderApp({ path: '/settings/backup' });
     await pickBackupFile(app.services, BACKUP_TEXT);
