@@ -50,7 +50,7 @@ export function CasinoFinder({ shipId }: { shipId?: string }): ReactNode {
         <EmptyState
           icon="search"
           title="No ship matches"
-          message="Try just the first word of its name, such as Wonder."
+          message="Try one word of its name, such as Wonder."
           action={{ label: 'Show all ships', onPress: () => setQuery('') }}
         />
       ) : (

@@ -59,7 +59,7 @@ export function ChecklistItemForm({
         control={form.control}
         name="text"
         label="What to remember"
-        placeholder="Sign up for the slot tournament"
+        placeholder="Return the beach towels"
         autoFocus={!item}
         multiline
         returnKeyType="done"

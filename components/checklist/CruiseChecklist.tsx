@@ -42,13 +42,13 @@ export function CruiseChecklist({ cruise }: { cruise: Cruise }): ReactNode {
         />
         <Row gap={spacing.md} style={styles.summary}>
           <View style={styles.titles}>
-            <Text variant="heading">{getShipName(ships, cruise.shipId)}</Text>
+            <Text variant="subheading">{getShipName(ships, cruise.shipId)}</Text>
             <Text variant="detail" color={colors.textOnGradient}>
               {dateText}
             </Text>
           </View>
           <View accessible role="img" aria-label={`${doneCount} of ${entries.length} items done`}>
-            <ProgressRing fraction={doneCount / entries.length} size={76} strokeWidth={7}>
+            <ProgressRing fraction={doneCount / entries.length} size={68} strokeWidth={6}>
               <Text variant="heading" maxFontSizeMultiplier={1.1} isTabular>
                 {doneCount}
               </Text>
@@ -77,7 +77,7 @@ export function CruiseChecklist({ cruise }: { cruise: Cruise }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  summary: { padding: spacing.lg, paddingBottom: spacing.xl },
+  summary: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   titles: { flex: 1, gap: spacing.xxs },
   total: { marginTop: -spacing.xs },
 });
