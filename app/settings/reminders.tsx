@@ -5,7 +5,7 @@ import { Screen } from '@/components/ui/Screen';
 
 export default function ReminderSettingsRoute(): ReactNode {
   return (
-    <Screen title="Settings">
+    <Screen title="Reminder settings">
       <ReminderSettings />
     </Screen>
   );

@@ -32,7 +32,7 @@ export function CasinoFinder({ shipId }: { shipId?: string }): ReactNode {
     <Screen title="Casino finder" subtitle="Works without a connection">
       <SearchField
         label="Search ships"
-        placeholder="Search by ship or class"
+        placeholder="Ship or class"
         value={query}
         onChangeText={setQuery}
       />

@@ -42,7 +42,9 @@ export function CruiseChecklist({ cruise }: { cruise: Cruise }): ReactNode {
         />
         <Row gap={spacing.md} style={styles.summary}>
           <View style={styles.titles}>
-            <Text variant="subheading">{getShipName(ships, cruise.shipId)}</Text>
+            <Text variant="subheading" maxFontSizeMultiplier={1.4}>
+              {getShipName(ships, cruise.shipId)}
+            </Text>
             <Text variant="detail" color={colors.textOnGradient}>
               {dateText}
             </Text>

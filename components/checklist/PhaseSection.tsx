@@ -8,6 +8,7 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import { colors, spacing } from '@/constants/theme';
 import type { ChecklistSection } from '@/lib/domain/checklist';
 import { PHASE_LABELS } from '@/lib/domain/checklist-defaults';
@@ -31,15 +32,18 @@ interface PhaseSectionProps {
 
 export function PhaseSection({ cruiseId, section, currentLabel }: PhaseSectionProps): ReactNode {
   const { phase, isCurrent, entries, doneCount } = section;
+  const isLargeText = useIsLargeText();
   const isComplete = doneCount === entries.length;
   const progress = isComplete ? 'All done' : `${doneCount} of ${entries.length} done`;
   const phaseColor = isCurrent ? colors.accent : colors.textSecondary;
   return (
     <View style={styles.section}>
       <Row gap={spacing.md}>
-        <IconTile name={PHASE_ICONS[phase]} color={isComplete ? colors.success : phaseColor} />
+        {!isLargeText && (
+          <IconTile name={PHASE_ICONS[phase]} color={isComplete ? colors.success : phaseColor} />
+        )}
         <View style={styles.titles}>
-          <Text role="heading" variant="subheading">
+          <Text role="heading" variant="subheading" maxFontSizeMultiplier={1.6}>
             {PHASE_LABELS[phase]}
           </Text>
           <Text variant="detail" color={isComplete ? colors.success : colors.textSecondary}>

@@ -13,6 +13,7 @@ import type { LockScreenEntry } from '@/lib/domain/lock-screen';
 import { useNow } from '@/lib/services/time';
 
 const WALLPAPER = getShipClassGradient(undefined);
+const MAX_FONT_SCALE = 1.15;
 const MAX_FULL_SIZE_VALUE_LENGTH = '99,999'.length;
 
 /** Mirrors `CruiseCard` in targets/widget/CruiseViews.swift. */
@@ -30,11 +31,13 @@ function ActivityCard({ entry }: { entry: LockScreenEntry }): ReactNode {
         </Text>
       </ProgressRing>
       <View style={styles.text}>
-        <Text variant="label" color={colors.accent}>
+        <Text maxFontSizeMultiplier={MAX_FONT_SCALE} variant="label" color={colors.accent}>
           {entry.status}
         </Text>
-        <Text variant="bodyStrong">{entry.shipName}</Text>
-        <Text variant="detail" color={colors.textSecondary}>
+        <Text maxFontSizeMultiplier={MAX_FONT_SCALE} variant="bodyStrong">
+          {entry.shipName}
+        </Text>
+        <Text maxFontSizeMultiplier={MAX_FONT_SCALE} variant="detail" color={colors.textSecondary}>
           {entry.detail}
         </Text>
       </View>

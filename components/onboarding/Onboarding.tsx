@@ -151,7 +151,7 @@ export function Onboarding(): ReactNode {
           {isLastPage ? (
             <Button label="Not now" variant="plain" isCompact onPress={finishOnboarding} />
           ) : (
-            <Text variant="caption" color={colors.textMuted} isCentered>
+            <Text variant="caption" color={colors.textMuted} maxFontSizeMultiplier={1.4} isCentered>
               {INDEPENDENCE_NOTICE}
             </Text>
           )}

@@ -2,6 +2,7 @@ import { useState, type ComponentType, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
+import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import { colors, spacing } from '@/constants/theme';
 
 const ILLUSTRATION_WIDTH = 320;
@@ -46,12 +47,15 @@ export function OnboardingPage({
   width,
   isCurrent,
 }: OnboardingPageProps): ReactNode {
+  const isLargeText = useIsLargeText();
   return (
     <View aria-hidden={!isCurrent} style={[styles.container, { width }]}>
       <ScrollView contentContainerStyle={styles.page}>
-        <ScaleToFit>
-          <Illustration />
-        </ScaleToFit>
+        {!isLargeText && (
+          <ScaleToFit>
+            <Illustration />
+          </ScaleToFit>
+        )}
         <View style={styles.text}>
           <Text role="heading" variant="title" isCentered>
             {title}

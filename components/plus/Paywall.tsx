@@ -11,6 +11,7 @@ import { Screen } from '@/components/ui/Screen';
 import { closeScreen } from '@/components/ui/ScreenHeader';
 import { Text } from '@/components/ui/Text';
 import { useShowToast } from '@/components/ui/Toast';
+import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import { colors, spacing } from '@/constants/theme';
 import { FREE_SAVE_LIMIT } from '@/lib/domain/sailings/saved';
 import { useIsPlus } from '@/lib/records/entitlement';
@@ -73,11 +74,26 @@ function Offer({ reason }: { reason: PaywallReason }): ReactNode {
   const { config } = useServices();
   const openUrl = useOpenUrl();
   const { height } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const { price, isLoadingPrice, notice, isBusy, retryPrice, subscribe, restore } = usePurchase();
 
+  const banner = notice && <Banner {...NOTICES[notice]} />;
+  const links = (
+    <Row isWrapping gap={0} style={styles.links}>
+      <Button label="Restore" variant="plain" isCompact isDisabled={isBusy} onPress={restore} />
+      <Button label="Terms" variant="plain" isCompact onPress={() => openUrl(config.termsUrl)} />
+      <Button
+        label="Privacy"
+        variant="plain"
+        isCompact
+        onPress={() => openUrl(config.privacyUrl)}
+      />
+    </Row>
+  );
+  // Large text leaves the footer room for its button alone.
   const footer = (
     <>
-      {notice && <Banner {...NOTICES[notice]} />}
+      {!isLargeText && banner}
       {price === undefined && !isLoadingPrice ? (
         <Button label="Try again" icon="refresh" onPress={retryPrice} />
       ) : (
@@ -87,23 +103,16 @@ function Offer({ reason }: { reason: PaywallReason }): ReactNode {
           onPress={subscribe}
         />
       )}
-      <Row isWrapping gap={0} style={styles.links}>
-        <Button label="Restore" variant="plain" isCompact isDisabled={isBusy} onPress={restore} />
-        <Button label="Terms" variant="plain" isCompact onPress={() => openUrl(config.termsUrl)} />
-        <Button
-          label="Privacy"
-          variant="plain"
-          isCompact
-          onPress={() => openUrl(config.privacyUrl)}
-        />
-      </Row>
+      {!isLargeText && links}
     </>
   );
 
+  // The key resets the scroll position, so that a notice above the pitch is in view.
   return (
-    <Screen title="Tidemark Plus" isModal footer={footer}>
+    <Screen key={isLargeText ? notice : null} title="Tidemark Plus" isModal footer={footer}>
+      {isLargeText && banner}
       <View style={styles.pitch}>
-        {height >= MIN_ILLUSTRATED_HEIGHT && !notice && <PlusIllustration />}
+        {height >= MIN_ILLUSTRATED_HEIGHT && !notice && !isLargeText && <PlusIllustration />}
         <Text role="heading" variant="title" isCentered>
           {PITCHES[reason].title}
         </Text>
@@ -116,6 +125,7 @@ function Offer({ reason }: { reason: PaywallReason }): ReactNode {
         Billed through {STORE_NAME}. It renews each year unless you cancel there at least 24 hours
         before the year ends. If it ends, your saved sailings stay.
       </Text>
+      {isLargeText && links}
     </Screen>
   );
 }

@@ -9,8 +9,9 @@ import { Screen } from '@/components/ui/Screen';
 import { closeScreen } from '@/components/ui/ScreenHeader';
 import { Section } from '@/components/ui/Section';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import { useCatalog } from '@/lib/catalog/hooks';
-import { formatCount } from '@/lib/domain/format';
+import { formatCount, formatNumber } from '@/lib/domain/format';
 import { countMatches, type FilterIndex } from '@/lib/domain/sailings/filter-index';
 import {
   listFilterOptions,
@@ -117,6 +118,8 @@ export function FilterSheet({ filterKey, source }: FilterSheetProps): ReactNode 
   const isByPort = regionOrder === 'port';
   const editedKeys: OptionFilterKey[] = isByPort ? ['region', 'homePort'] : [filterKey];
   const matchCount = countMatches(index, filters);
+  const isLargeText = useIsLargeText();
+  const matchText = isLargeText ? formatNumber(matchCount) : formatCount(matchCount, 'sailing');
 
   return (
     <Screen
@@ -132,7 +135,7 @@ export function FilterSheet({ filterKey, source }: FilterSheetProps): ReactNode 
             onPress={() => setBrowserState({ filters: editedKeys.reduce(clearFilter, filters) })}
           />
           <Button
-            label={matchCount > 0 ? `Show ${formatCount(matchCount, 'sailing')}` : 'No sailings'}
+            label={matchCount > 0 ? `Show ${matchText}` : 'No sailings'}
             onPress={closeScreen}
             style={styles.submit}
           />

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import { colors, sizes, spacing } from '@/constants/theme';
 import { formatCount, formatNumber } from '@/lib/domain/format';
 import type { FilterOption } from '@/lib/domain/sailings/filter-options';
@@ -17,12 +18,14 @@ interface OptionRowProps {
 
 export function OptionRow({ option, groupLabel, onPress }: OptionRowProps): ReactNode {
   const { label, count, isSelected } = option;
+  const isLargeText = useIsLargeText();
   const isDimmed = count === 0 && !isSelected;
+  const countText = formatCount(count, 'sailing');
   return (
     <Touchable
       role="checkbox"
       aria-checked={isSelected}
-      aria-label={[label, groupLabel, formatCount(count, 'sailing')].filter(Boolean).join(', ')}
+      aria-label={[label, groupLabel, countText].filter(Boolean).join(', ')}
       onPress={onPress}
       style={styles.row}
     >
@@ -31,12 +34,17 @@ export function OptionRow({ option, groupLabel, onPress }: OptionRowProps): Reac
         size={24}
         color={isSelected ? colors.accent : colors.textMuted}
       />
-      <View style={styles.label}>
+      <View style={[styles.texts, !isLargeText && styles.sideBySide]}>
         <Text color={isDimmed ? colors.textMuted : colors.text}>{label}</Text>
+        <Text
+          variant="detail"
+          style={styles.count}
+          color={isDimmed ? colors.textMuted : colors.textSecondary}
+          isTabular
+        >
+          {isLargeText ? countText : formatNumber(count)}
+        </Text>
       </View>
-      <Text variant="detail" color={isDimmed ? colors.textMuted : colors.textSecondary} isTabular>
-        {formatNumber(count)}
-      </Text>
     </Touchable>
   );
 }
@@ -50,5 +58,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
-  label: { flex: 1 },
+  texts: { flex: 1 },
+  sideBySide: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.md,
+  },
+  count: { flexShrink: 0 },
 });

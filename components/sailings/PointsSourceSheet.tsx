@@ -10,6 +10,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import { colors, spacing } from '@/constants/theme';
 import { formatDateRange } from '@/lib/domain/dates';
 import {
@@ -35,6 +36,7 @@ function SourceRow({
   source: PointsSource;
   isSelected: boolean;
 }): ReactNode {
+  const isLargeText = useIsLargeText();
   const { cruise, tier } = source;
   return (
     <Touchable
@@ -43,10 +45,12 @@ function SourceRow({
       onPress={() => router.dismissTo(getSailingsHref(source.params))}
       style={styles.row}
     >
-      <IconTile
-        name={GROUPS[source.kind].icon}
-        color={isSelected ? colors.accent : colors.textSecondary}
-      />
+      {!isLargeText && (
+        <IconTile
+          name={GROUPS[source.kind].icon}
+          color={isSelected ? colors.accent : colors.textSecondary}
+        />
+      )}
       <View style={styles.text}>
         <Row isWrapping>
           <Text variant="bodyStrong">{source.title}</Text>
@@ -73,14 +77,21 @@ export function PointsSourceSheet({ selectedSource }: { selectedSource: PointsSo
   return (
     <Screen isModal title="Whose points">
       <Text color={colors.textSecondary} style={styles.introduction}>
-        Cabins and upgrades follow the points of one cruise or certificate. With no cruise, each
-        sailing shows the lowest tier that offers it.
+        Cabins and upgrades follow the points you choose.
       </Text>
       {Object.entries(GROUPS).map(([kind, { title }]) => {
         const groupSources = sources.filter((source) => source.kind === kind);
         return (
           groupSources.length > 0 && (
-            <Section key={kind} title={title}>
+            <Section
+              key={kind}
+              title={title}
+              footnote={
+                kind === 'chart'
+                  ? 'With no cruise, each sailing shows the lowest tier that offers it.'
+                  : undefined
+              }
+            >
               <ListGroup>
                 {groupSources.map((source) => {
                   const key = getSourceKey(source);

@@ -42,7 +42,7 @@ export function ResultsHeader({
           <Text role="heading" variant="subheading" maxFontSizeMultiplier={1.6}>
             {formatCount(count, 'sailing')}
           </Text>
-          <Text variant="caption" color={colors.textMuted}>
+          <Text variant="caption" color={colors.textMuted} maxFontSizeMultiplier={1.4}>
             {chartCaption}
           </Text>
         </View>

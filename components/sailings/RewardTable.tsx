@@ -6,6 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
+import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import { colors, spacing, withOpacity } from '@/constants/theme';
 import { formatGuests } from '@/lib/domain/cabins';
 import type { Sailing, Tier } from '@/lib/domain/catalog';
@@ -85,6 +86,7 @@ interface RewardTableProps {
 /** What each tier gives on one sailing, with the user's tier and the upgrade marked. */
 export function RewardTable({ sailing, standing, isExploring }: RewardTableProps): ReactNode {
   const { tiers, points, canEarn } = standing;
+  const isLargeText = useIsLargeText();
   const ownTier = getTierProgress(tiers, points).tier;
   const line = getUpgradeLine(sailing.offers, tiers, points);
   const upgradeTier = ownTier && canEarn && line.kind === 'upgrade' ? line.tier : null;
@@ -114,9 +116,11 @@ export function RewardTable({ sailing, standing, isExploring }: RewardTableProps
           <Text variant="caption" color={colors.textMuted} style={styles.offer}>
             Cabin
           </Text>
-          <Text variant="caption" color={colors.textMuted}>
-            Covers
-          </Text>
+          {!isLargeText && (
+            <Text variant="caption" color={colors.textMuted}>
+              Covers
+            </Text>
+          )}
         </View>
         {rows.map((row) => (
           <TierRow key={row.tier.id} {...row} marker={getMarker(row.tier)} />

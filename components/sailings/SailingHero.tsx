@@ -46,7 +46,7 @@ export function SailingHero({ sailing }: { sailing: Departure }): ReactNode {
       <ShipBackdrop shipClass={shipClass} />
       <View style={styles.lines}>
         {categories.length > 0 && (
-          <Text variant="overline" color={colors.textOnGradient}>
+          <Text variant="overline" color={colors.textOnGradient} maxFontSizeMultiplier={1.4}>
             {categories.join(' · ')}
           </Text>
         )}

@@ -6,9 +6,11 @@ import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import { cabinColors, colors, sizes, spacing } from '@/constants/theme';
 import { useCatalog } from '@/lib/catalog/hooks';
 import { getShipName, UNKNOWN_CATEGORY, type Departure } from '@/lib/domain/catalog';
+import { formatDate } from '@/lib/domain/dates';
 import { formatCount } from '@/lib/domain/format';
 import { getPortCity } from '@/lib/domain/sailings/filter-set';
 import { describeReward, type Reward } from '@/lib/domain/sailings/listings';
@@ -76,13 +78,20 @@ export function SailingRow({
   ...accessibility
 }: SailingRowProps): ReactNode {
   const { ships } = useCatalog();
+  const isLargeText = useIsLargeText();
   const calendarBadge = useCalendarBadge(sailing);
+  const firstLineStyle = accessory ? styles.besideAccessory : null;
   const content = (
     <>
       <View style={styles.departure}>
-        <DateTile date={sailing.sailDate} shipClass={sailing.shipClass} />
+        {!isLargeText && <DateTile date={sailing.sailDate} shipClass={sailing.shipClass} />}
         <View style={styles.details}>
-          <Text variant="bodyStrong" style={accessory ? styles.besideAccessory : null}>
+          {isLargeText && (
+            <Text variant="label" color={colors.textSecondary} style={firstLineStyle}>
+              {formatDate(sailing.sailDate)}
+            </Text>
+          )}
+          <Text variant="bodyStrong" style={isLargeText ? null : firstLineStyle}>
             {getShipName(ships, sailing.shipId)}
           </Text>
           <Text variant="detail">

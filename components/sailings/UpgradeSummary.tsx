@@ -5,6 +5,7 @@ import { WagerDisclosure } from '@/components/decisions/WagerDisclosure';
 import { IconTile } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
+import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import { colors, spacing } from '@/constants/theme';
 import { formatGuests } from '@/lib/domain/cabins';
 import type { Sailing } from '@/lib/domain/catalog';
@@ -43,12 +44,15 @@ export function UpgradeSummary({ sailing, standing }: UpgradeSummaryProps): Reac
   const line = getUpgradeLine(sailing.offers, tiers, points);
   const notes = listUpgradeNotes(sailing.offers, tiers, points);
   const { icon, color } = LINE_APPEARANCES[line.kind];
+  const isLargeText = useIsLargeText();
   const lineColor = line.kind === 'upgrade' ? colors.accent : colors.text;
 
   return (
     <View style={styles.summary}>
       <Row gap={spacing.md}>
-        <IconTile name={icon} size={40} color={canEarn ? color : colors.textMuted} />
+        {!isLargeText && (
+          <IconTile name={icon} size={36} color={canEarn ? color : colors.textMuted} />
+        )}
         <View style={styles.line}>
           <Text variant="subheading" color={canEarn ? lineColor : colors.textMuted}>
             {formatUpgradeLine(line)}

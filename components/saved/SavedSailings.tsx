@@ -14,6 +14,7 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Text } from '@/components/ui/Text';
 import { colors, spacing } from '@/constants/theme';
 import { useChartSailings } from '@/lib/catalog/hooks';
+import { shortenShipName } from '@/lib/domain/catalog';
 import { formatCount } from '@/lib/domain/format';
 import type { PointsSource } from '@/lib/domain/sailings/points-source';
 import { moveSave } from '@/lib/domain/sailings/saved';
@@ -46,7 +47,7 @@ export function SavedSailings({ source }: { source: PointsSource }): ReactNode {
         title="Saved sailings"
         subtitle={
           source.tier && saves.length > 0
-            ? `${formatTier(source.tier)} · ${source.title}`
+            ? `${formatTier(source.tier)} · ${shortenShipName(source.title)}`
             : undefined
         }
       />

@@ -45,7 +45,7 @@ export function SyncScreen(): ReactNode {
         icon={icon}
         color={color}
         title={title}
-        message={issue ? `${detail}.\n${lastSyncedText}.` : detail}
+        message={issue && lastSyncedText ? `${detail}.\n${lastSyncedText}.` : detail}
       />
       {nextStep !== null && <Banner tone="warning" title="What to do" message={nextStep} />}
       <Section title="How it works">

@@ -54,7 +54,8 @@ export interface SyncStatus {
   /** The reason for an issue, else the time of the last sync. */
   detail: string;
   nextStep: string | null;
-  lastSyncedText: string;
+  /** Null before the first sync. */
+  lastSyncedText: string | null;
   issue: SyncIssue | null;
   icon: IconName;
   color: string;
@@ -64,13 +65,19 @@ export function useSyncStatus(): SyncStatus {
   const result = useSyncResult();
   const lastSyncedAt = usePreferences((preferences) => preferences.lastSyncedAt);
   const lastSyncedText =
-    lastSyncedAt === null ? 'Not synced yet' : `Last synced ${formatDateTime(lastSyncedAt)}`;
+    lastSyncedAt === null ? null : `Last synced ${formatDateTime(lastSyncedAt)}`;
 
   if (!result?.issue) {
     const appearance = result
       ? ({ title: 'Sync is on', icon: 'cloud-done', color: colors.success } as const)
       : ({ title: 'Checking sync…', icon: 'cloud', color: colors.textSecondary } as const);
-    return { ...appearance, detail: lastSyncedText, nextStep: null, lastSyncedText, issue: null };
+    return {
+      ...appearance,
+      detail: lastSyncedText ?? 'Not synced yet',
+      nextStep: null,
+      lastSyncedText,
+      issue: null,
+    };
   }
   const { isSynced, issue } = result;
   return {

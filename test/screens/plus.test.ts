@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { toTimestamp } from '@/test/support/builders';
 import { flushUpdates, press, renderApp } from '@/test/support/render-app';
@@ -149,4 +150,17 @@ test('a subscriber can open the store’s management page', async () => {
   await press('Manage subscription');
 
   expect(openManagement).toHaveBeenCalledTimes(1);
+});
+
+test('with large text the Paywall keeps its notice and its links', async () => {
+  const window = Dimensions.get('window');
+  await renderApp({ path: '/paywall' });
+  act(() => Dimensions.set({ window: { ...window, width: 320, fontScale: 2 } }));
+  await flushUpdates();
+
+  await press('Restore');
+
+  expect(screen.getByText('No subscription found')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Privacy' })).toBeOnTheScreen();
+  act(() => Dimensions.set({ window }));
 });
