@@ -16,6 +16,7 @@ import type { Cruise } from '@/lib/domain/records';
 import { formatPointsToNext, formatTier } from '@/lib/domain/tiers';
 import { useToday } from '@/lib/services/time';
 
+import { RedeemNotice } from './RedeemNotice';
 import { ShipHeader } from './ShipHeader';
 import { useCruiseSummary } from './use-cruise-summary';
 
@@ -50,6 +51,7 @@ export function ActiveCruiseCard({ cruise }: { cruise: Cruise }): ReactNode {
               )}
             </View>
           </View>
+          <RedeemNotice cruise={cruise} />
           <CertificateStatusLines cruiseId={cruise.id} isOpenHidden />
         </View>
       </Touchable>

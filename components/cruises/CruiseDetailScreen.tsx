@@ -26,6 +26,7 @@ import { useSaveChanges } from '@/lib/records/hooks';
 import { useServices } from '@/lib/services/services';
 
 import { BalanceCard } from './BalanceCard';
+import { RedeemNotice } from './RedeemNotice';
 import { useCruiseSummary } from './use-cruise-summary';
 
 export function CruiseDetailScreen({ cruise }: { cruise: Cruise }): ReactNode {
@@ -70,6 +71,7 @@ export function CruiseDetailScreen({ cruise }: { cruise: Cruise }): ReactNode {
         />
       }
     >
+      <RedeemNotice cruise={cruise} />
       {phase === 'past' && certificates}
       <BalanceCard summary={summary} />
       <NextTierCard summary={summary} />

@@ -1,5 +1,5 @@
 import { compareKeys } from './compare';
-import { countDays, type CalendarDate, type Timestamp } from './dates';
+import { addDays, countDays, type CalendarDate, type Timestamp } from './dates';
 import { formatCount } from './format';
 import type { Cruise, Draft } from './records';
 
@@ -36,6 +36,11 @@ export function getCruisePhase(cruise: CruiseDates, today: CalendarDate): Cruise
 
 export function countNights(cruise: CruiseDates): number {
   return countDays(cruise.sailDate, cruise.disembarkDate);
+}
+
+/** The day before disembarking, or null for a cruise without a night. */
+export function getLastFullDay(cruise: CruiseDates): CalendarDate | null {
+  return countNights(cruise) > 0 ? addDays(cruise.disembarkDate, -1) : null;
 }
 
 /** `Day 3 of 8`. The sail date is day 1 and the disembark date is the last day. */

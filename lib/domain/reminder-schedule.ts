@@ -10,6 +10,7 @@ import {
 } from './certificates';
 import { compareKeys } from './compare';
 import { getCruiseRoute } from './cruises';
+import { getLastFullDay } from './cruises';
 import {
   addDays,
   formatShortDate,
@@ -94,8 +95,8 @@ function createMissingCertificateReminders(missing: MissingCertificate): DatedRe
 }
 
 function createRedeemReminders(cruise: Cruise, catalog: CatalogSummary): DatedReminder[] {
-  const lastFullDay = addDays(cruise.disembarkDate, -1);
-  if (lastFullDay < cruise.sailDate) return [];
+  const lastFullDay = getLastFullDay(cruise);
+  if (lastFullDay === null) return [];
 
   const shipName = getShipName(catalog.ships, cruise.shipId);
   const target = { targetId: cruise.id, subject: shipName, route: getCruiseRoute(cruise) };

@@ -183,3 +183,17 @@ describe('detail', () => {
     expect(screen.getByText(/\$7,000 in wagers on slots, or \$14,000 on video/)).toBeOnTheScreen();
   });
 });
+
+describe.each(['/', '/cruises/cruise-1'])('the notice to redeem at %s', (path) => {
+  test('shows on the last full day', async () => {
+    await renderApp({ path, records, now: '2026-07-11T09:00' });
+
+    expect(screen.getByText('Last day to redeem')).toBeOnTheScreen();
+  });
+
+  test.each(['2026-07-10T23:00', '2026-07-12T07:00'])('is absent at %s', async (now) => {
+    await renderApp({ path, records, now });
+
+    expect(screen.queryByText('Last day to redeem')).not.toBeOnTheScreen();
+  });
+});
