@@ -4,23 +4,39 @@ import type { ReactNode } from 'react';
 import { ReminderWarning } from '@/components/reminders/ReminderWarning';
 import { Button } from '@/components/ui/Button';
 import { Section } from '@/components/ui/Section';
-import { BOOKING_WINDOW_DAYS } from '@/lib/domain/certificates';
+import { BOOKING_WINDOW_DAYS, getDefaultExpiry } from '@/lib/domain/certificates';
+import { formatDate, type CalendarDate } from '@/lib/domain/dates';
+import type { Cruise } from '@/lib/domain/records';
+import { useToday } from '@/lib/services/time';
 
 import { CertificatePrompt } from './CertificatePrompt';
 import { CertificateTicket } from './CertificateTicket';
-import { useCertificatePrompts, useCruiseCertificates } from './use-certificates';
+import {
+  useCertificatePrompts,
+  useCruiseCertificates,
+  useHasOpenDeadline,
+} from './use-certificates';
 
-const EMPTY_FOOTNOTE = `You have ${BOOKING_WINDOW_DAYS} days from disembarking to book with a certificate. Add it to keep its code and deadline in view.`;
+function describeBookingWindow(cruise: Cruise, today: CalendarDate): string {
+  const expiresOn = getDefaultExpiry(cruise);
+  return today > expiresOn
+    ? `The ${BOOKING_WINDOW_DAYS} days to book ended on ${formatDate(expiresOn)}.`
+    : `Book with it by ${formatDate(expiresOn)}, which is ${BOOKING_WINDOW_DAYS} days after you disembark.`;
+}
 
-export function CruiseCertificates({ cruiseId }: { cruiseId: string }): ReactNode {
+export function CruiseCertificates({ cruise }: { cruise: Cruise }): ReactNode {
+  const cruiseId = cruise.id;
+  const today = useToday();
   const summaries = useCruiseCertificates(cruiseId);
-  const missing = useCertificatePrompts().find(({ cruise }) => cruise.id === cruiseId);
-  const hasDeadline = missing !== undefined || summaries.some(({ status }) => status === 'open');
+  const missing = useCertificatePrompts().find((prompt) => prompt.cruise.id === cruiseId);
+  const hasDeadline = useHasOpenDeadline(cruiseId);
 
   return (
     <Section
       title={summaries.length > 1 ? 'Certificates' : 'Certificate'}
-      footnote={summaries.length === 0 && !missing ? EMPTY_FOOTNOTE : undefined}
+      footnote={
+        summaries.length === 0 && !missing ? describeBookingWindow(cruise, today) : undefined
+      }
     >
       {hasDeadline && <ReminderWarning isCompact />}
       {missing && <CertificatePrompt missing={missing} />}

@@ -26,7 +26,22 @@ export function useCruiseCertificates(cruiseId: string | null): CertificateSumma
   return listCertificates({ cruises, certificates }, useCatalog(), useToday());
 }
 
+/** The certificates that were spent on the cruise `cruiseId`. */
+export function useBookedCertificates(cruiseId: string): CertificateSummary[] {
+  const cruises = useRecords((records) => records.cruises);
+  const certificates = useRecords((records) => records.certificates).filter(
+    ({ booking }) => booking?.cruiseId === cruiseId,
+  );
+  return listCertificates({ cruises, certificates }, useCatalog(), useToday());
+}
+
 export function useCertificatePrompts(): MissingCertificate[] {
   const records = useRecords((allRecords) => allRecords);
   return listCertificatePrompts(records, useCatalog(), useToday());
+}
+
+/** True while the cruise `cruiseId` has an open or a missing certificate. */
+export function useHasOpenDeadline(cruiseId: string): boolean {
+  const deadlines = [...useOpenCertificates(), ...useCertificatePrompts()];
+  return deadlines.some(({ cruise }) => cruise?.id === cruiseId);
 }

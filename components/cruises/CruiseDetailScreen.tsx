@@ -2,7 +2,9 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { CasinoChip } from '@/components/casino-finder/CasinoChip';
+import { CruiseBooking } from '@/components/certificates/CruiseBooking';
 import { CruiseCertificates } from '@/components/certificates/CruiseCertificates';
+import { useHasOpenDeadline } from '@/components/certificates/use-certificates';
 import { GoalRow } from '@/components/decisions/GoalRow';
 import { NextTierCard } from '@/components/decisions/NextTierCard';
 import { PointsHistory } from '@/components/points/PointsHistory';
@@ -24,6 +26,7 @@ import type { Cruise } from '@/lib/domain/records';
 import { formatTier } from '@/lib/domain/tiers';
 import { useSaveChanges } from '@/lib/records/hooks';
 import { useServices } from '@/lib/services/services';
+import { useToday } from '@/lib/services/time';
 
 import { BalanceCard } from './BalanceCard';
 import { RedeemNotice } from './RedeemNotice';
@@ -36,8 +39,11 @@ export function CruiseDetailScreen({ cruise }: { cruise: Cruise }): ReactNode {
   const saveChanges = useSaveChanges();
   const availability = getChartAvailability(summary);
   const params = { cruiseId: cruise.id };
-  // After the cruise, the deadline matters more than the balance, so it comes first.
-  const certificates = <CruiseCertificates cruiseId={cruise.id} />;
+  const today = useToday();
+  // From the day of disembarkation, an open deadline matters more than the balance.
+  const isDeadlineFirst = useHasOpenDeadline(cruise.id) && today >= cruise.disembarkDate;
+  const certificates = <CruiseCertificates cruise={cruise} />;
+  const booking = <CruiseBooking cruiseId={cruise.id} />;
 
   async function deleteCruise(): Promise<void> {
     const isConfirmed = await dialogs.confirm({
@@ -72,7 +78,8 @@ export function CruiseDetailScreen({ cruise }: { cruise: Cruise }): ReactNode {
       }
     >
       <RedeemNotice cruise={cruise} />
-      {phase === 'past' && certificates}
+      {phase === 'upcoming' && booking}
+      {isDeadlineFirst && certificates}
       <BalanceCard summary={summary} />
       <NextTierCard summary={summary} />
       <ListGroup>
@@ -88,23 +95,26 @@ export function CruiseDetailScreen({ cruise }: { cruise: Cruise }): ReactNode {
         <ListRow
           icon="podium"
           title="Explore tiers"
+          subtitle="The cabins at each tier"
           onPress={() => router.navigate({ pathname: '/tiers', params })}
         />
         <ListRow
           icon="qr-code"
           title="Scan offer code"
+          subtitle="Confirms your tier"
           onPress={() => router.navigate({ pathname: '/scan', params })}
         />
         <ListRow
           icon={availability.isReady ? 'cloud-done' : 'time'}
-          iconColor={availability.isReady ? colors.success : colors.warning}
+          iconColor={availability.isReady ? colors.success : colors.textSecondary}
           title={`Reward chart ${summary.expectedChartId}`}
-          subtitle={availability.description}
+          subtitle={availability.isReady ? availability.shortLabel : availability.description}
           onPress={() => router.navigate({ pathname: '/choose-chart', params })}
         />
       </ListGroup>
-      {phase !== 'past' && certificates}
+      {!isDeadlineFirst && certificates}
       <PointsHistory summary={summary} />
+      {phase !== 'upcoming' && booking}
       <Section title="On board">
         <Row isWrapping>
           <CasinoChip shipId={cruise.shipId} />

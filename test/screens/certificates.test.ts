@@ -120,3 +120,24 @@ test('a closed certificate whose cruise is deleted stays on Cruises', async () =
 
   expect(screen.getByRole('button', { name: /\$1,200.*Dismissed/ })).toBeOnTheScreen();
 });
+
+test.each([
+  ['2026-08-11T12:00', 'Book with it by Aug 11, 2026, which is 30 days after you disembark.'],
+  ['2026-08-12T12:00', 'The 30 days to book ended on Aug 11, 2026.'],
+])('at %s a cruise without a certificate reads "%s"', async (now, expected) => {
+  await renderApp({ path: '/cruises/cruise-1', now, records: { cruises } });
+
+  expect(screen.getByText(expected)).toBeOnTheScreen();
+});
+
+test.each([
+  ['2026-07-12T09:00', ['Certificate', '2,600']],
+  ['2026-08-12T09:00', ['2,600', 'Certificate']],
+])('at %s Cruise detail orders its certificate and balance as %j', async (now, expected) => {
+  const pointEntries = [buildPointEntry()];
+  await renderApp({ path: '/cruises/cruise-1', now, records: { ...records, pointEntries } });
+
+  const texts = screen.getAllByText(/^(Certificate|2,600)$/);
+
+  expect(texts.map(({ props }) => props.children)).toEqual(expected);
+});

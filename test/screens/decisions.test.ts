@@ -222,6 +222,16 @@ describe('booking', () => {
     expect(screen.getByText('Nov 14 – 21, 2026')).toBeOnTheScreen();
   });
 
+  test('the new cruise shows what was promised', async () => {
+    await openBookingForm();
+    await typeText('Reservation number', '4471902');
+
+    await press('Mark as booked');
+
+    expect(screen.getByRole('heading', { name: 'Your booking' })).toBeOnTheScreen();
+    expect(screen.getByText('4471902')).toBeOnTheScreen();
+  });
+
   test('a cruise that already exists is not added twice', async () => {
     const app = await openBookingForm([
       buildCruise({
