@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 
 import type { Cruise } from '@/lib/domain/records';
 
@@ -10,5 +10,7 @@ import { useCruise } from './use-cruise-summary';
 export function CruiseRoute({ children }: { children(cruise: Cruise): ReactNode }): ReactNode {
   const { cruiseId } = useLocalSearchParams<{ cruiseId?: string }>();
   const cruise = useCruise(cruiseId);
-  return cruise ? children(cruise) : <MissingCruiseScreen />;
+  if (!cruise) return <MissingCruiseScreen />;
+  // A notification can change the param of an open form, whose state belongs to one cruise.
+  return <Fragment key={cruise.id}>{children(cruise)}</Fragment>;
 }

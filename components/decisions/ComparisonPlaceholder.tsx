@@ -20,7 +20,7 @@ const EMPTY_STATES = {
   no_chart: {
     icon: 'cloud-offline-outline',
     title: 'This chart isn’t on your phone',
-    message: 'Connect to the internet and refresh Sailings to compare tiers.',
+    message: 'It downloads when you’re online, once it’s out. You can still log points.',
   },
 } as const;
 

@@ -7,14 +7,15 @@ import { SailingSkeletons } from '@/components/sailings/MissingChart';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
-import { closeScreen } from '@/components/ui/ScreenHeader';
 import { Text } from '@/components/ui/Text';
+import { useSaveAndClose } from '@/components/ui/use-save-and-close';
 import { colors } from '@/constants/theme';
 import { putRecord } from '@/lib/domain/changes';
 import type { Cruise, Goal } from '@/lib/domain/records';
 import { findDeparture } from '@/lib/domain/sailings/saved';
 import { useRecords, useSaveChanges } from '@/lib/records/hooks';
 
+import { ComparisonPlaceholder } from './ComparisonPlaceholder';
 import { GoalOptions } from './GoalOptions';
 import { useFutureSailings } from './use-future-sailings';
 
@@ -23,14 +24,15 @@ export function GoalScreen({ cruise }: { cruise: Cruise }): ReactNode {
   const saves = useRecords((records) => records.savedSailings);
   const chartSailings = useFutureSailings(summary.chart);
   const saveChanges = useSaveChanges();
+  const saveAndClose = useSaveAndClose();
   const sailings = saves.flatMap(({ departure }) =>
     chartSailings.status === 'ready'
       ? (findDeparture(chartSailings.sailings, departure) ?? [])
       : [],
   );
 
-  async function saveGoal(goal: Goal | null): Promise<void> {
-    if (await saveChanges(putRecord('cruises', { ...cruise, goal }))) closeScreen();
+  function saveGoal(goal: Goal | null): Promise<void> {
+    return saveAndClose(() => saveChanges(putRecord('cruises', { ...cruise, goal })));
   }
 
   return (
@@ -44,7 +46,8 @@ export function GoalScreen({ cruise }: { cruise: Cruise }): ReactNode {
       }
     >
       {chartSailings.status === 'loading' && <SailingSkeletons heights={[240, 240]} />}
-      {chartSailings.status !== 'loading' && sailings.length === 0 && (
+      {chartSailings.status === 'unavailable' && <ComparisonPlaceholder status="no_chart" />}
+      {chartSailings.status === 'ready' && sailings.length === 0 && (
         <EmptyState
           icon="flag-outline"
           title={saves.length === 0 ? 'Save a sailing first' : 'No saved sailing is on this chart'}

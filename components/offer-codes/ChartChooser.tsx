@@ -8,10 +8,10 @@ import { Icon } from '@/components/ui/Icon';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
-import { closeScreen } from '@/components/ui/ScreenHeader';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useSaveAndClose } from '@/components/ui/use-save-and-close';
 import { colors, spacing } from '@/constants/theme';
 import { useCatalog, useCatalogStatus } from '@/lib/catalog/hooks';
 import { getDefaultChartId } from '@/lib/domain/cruise-chart';
@@ -67,12 +67,13 @@ export function ChartChooser({ cruise }: { cruise: Cruise }): ReactNode {
   const { chart, shipName } = useCruiseSummary(cruise);
   const groups = groupChartsByMonth(useCatalog().charts);
   const changeChart = useChangeCruiseChart(cruise);
+  const saveAndClose = useSaveAndClose();
   const isChosenChartHeld = chart?.id === cruise.chartId;
 
-  async function chooseChart(chartId: string | null): Promise<void> {
-    if (chartId === cruise.chartId || (await changeChart(setCruiseChart(cruise, chartId)))) {
-      closeScreen();
-    }
+  function chooseChart(chartId: string | null): Promise<void> {
+    return saveAndClose(
+      async () => chartId === cruise.chartId || changeChart(setCruiseChart(cruise, chartId)),
+    );
   }
 
   return (
@@ -93,7 +94,7 @@ export function ChartChooser({ cruise }: { cruise: Cruise }): ReactNode {
               title={cruise.chartId}
               subtitle="Not on this phone"
               isSelected
-              onPress={closeScreen}
+              onPress={() => chooseChart(cruise.chartId)}
             />
           )}
         </ListGroup>

@@ -142,6 +142,22 @@ describe('goal', () => {
     );
   });
 
+  test('a double tap on a cabin closes one screen', async () => {
+    const app = await renderApp({ path, catalog, records: buildRecords([OASIS]) });
+    await press(/Set a goal/);
+
+    fireEvent.press(screen.getByRole('radio', { name: /Balcony/ }));
+    await press(/Balcony/, 'radio');
+
+    expect(app.getPathname()).toBe(path);
+  });
+
+  test('without the chart, the screen says so', async () => {
+    await renderApp({ path: '/goal?cruiseId=cruise-1', records: buildRecords([OASIS]) });
+
+    expect(screen.getByText('This chart isn’t on your phone')).toBeOnTheScreen();
+  });
+
   test('a reached goal says so', async () => {
     const records = buildRecords([], { goal: { departure: OASIS, cabinType: 'oceanview' } });
 

@@ -177,6 +177,19 @@ describe('a pressed notification', () => {
     expect([app.getPathname(), router.canDismiss()]).toEqual(['/sailings', false]);
   });
 
+  test('over another cruise’s form, saves the certificate on its own cruise', async () => {
+    const app = await renderApp({
+      path: '/certificate-form?cruiseId=cruise-1',
+      records: { cruises: [...cruises, buildCruise({ id: 'cruise-2' })] },
+    });
+    act(() => app.services.notifier.press('/certificate-form?cruiseId=cruise-2'));
+    await flushUpdates();
+
+    await press('Save certificate');
+
+    expect((await app.readRecords()).certificates).toMatchObject([{ cruiseId: 'cruise-2' }]);
+  });
+
   test('opens a tab from a cold start', async () => {
     const app = await renderApp({ configure: ({ notifier }) => notifier.press('/sailings') });
 
