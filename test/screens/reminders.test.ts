@@ -87,6 +87,17 @@ test('a certificate that arrives by sync gets its reminders', async () => {
   expect(describePending(app.services.notifier, 'cert')).toHaveLength(2);
 });
 
+test.each([
+  ['Add a cruise', [], '/cruise-form'],
+  ['Choose reminders', ['chart_drop' as const], '/settings/reminders'],
+])('an empty list offers "%s"', async (label, disabledReminderKinds, expectedPath) => {
+  const app = await renderApp({ path: '/reminders', preferences: { disabledReminderKinds } });
+
+  await press(label);
+
+  expect(app.getPathname()).toBe(expectedPath);
+});
+
 test('a refused reminder is shown, and trying again sets it', async () => {
   const { services } = await renderApp({
     path: '/reminders',
