@@ -43,7 +43,7 @@ export function PinnedCertificates(): ReactNode {
   );
 
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, !hasActiveCruise && styles.spacious]}>
       <SectionHeader
         title="To book"
         detail={deadlines.length > 1 ? formatCount(deadlines.length, 'certificate') : undefined}
@@ -69,6 +69,7 @@ export function PinnedCertificates(): ReactNode {
 
 const styles = StyleSheet.create({
   container: { gap: spacing.sm },
+  spacious: { paddingVertical: spacing.sm },
   carousel: { flexGrow: 0, marginHorizontal: -sizes.gutter },
   // A row stretches its ticket to the height of the tallest one.
   slide: { flexDirection: 'row' },

@@ -14,7 +14,7 @@ function describeConfirmation({ cruise, confirmedTier, balance }: CruiseSummary)
   const code = `Code ${cruise.offerCode ?? cruise.confirmedTierId}.`;
   if (!confirmedTier) return `${code} This tier isn’t on the charts on this phone yet.`;
   return confirmedTier.minPoints > balance
-    ? `${code} It is higher than your logged balance, so your cabins use it.`
+    ? `${code} Your cabins use this tier, as it’s higher than your logged balance.`
     : code;
 }
 

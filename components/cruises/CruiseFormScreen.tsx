@@ -120,7 +120,7 @@ export function CruiseFormScreen({
           label="Personal points limit"
           icon="flag-outline"
           placeholder="Optional"
-          hint="Marked on your tier bar, and mentioned once if you pass it."
+          hint="Tidemark tells you once if you pass it."
           inputMode="numeric"
         />
       )}

@@ -46,7 +46,7 @@ export function FirstCruisePrompt(): ReactNode {
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm },
-  illustration: { alignItems: 'center', paddingTop: spacing.xxl, paddingBottom: 36 },
-  content: { gap: spacing.sm, padding: spacing.xl },
+  illustration: { alignItems: 'center', paddingTop: spacing.xl, paddingBottom: spacing.xxl },
+  content: { gap: spacing.sm, padding: spacing.lg },
   button: { marginTop: spacing.md },
 });

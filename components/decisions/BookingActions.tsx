@@ -21,7 +21,7 @@ export function BookingActions({ sailing }: { sailing: Sailing }): ReactNode {
           icon="ticket"
           iconColor={colors.success}
           title="Book it"
-          subtitle={`${formatCabinOffer(offer)}, with certificate ${certificate.offerCode}`.trim()}
+          subtitle={`${formatCabinOffer(offer)}, with ${certificate.offerCode === '' ? 'your certificate' : `certificate ${certificate.offerCode}`}`}
           onPress={() =>
             router.navigate({
               pathname: '/book',

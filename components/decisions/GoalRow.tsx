@@ -39,7 +39,15 @@ export function GoalRow({ summary }: { summary: CruiseSummary }): ReactNode {
   const today = useToday();
   const openGoal = (): void => router.navigate({ pathname: '/goal', params: { cruiseId } });
 
-  if (!goal) return <ListRow icon="flag" title="Set a goal" onPress={openGoal} />;
+  if (!goal)
+    return (
+      <ListRow
+        icon="flag"
+        title="Set a goal"
+        subtitle="A cabin on a saved sailing"
+        onPress={openGoal}
+      />
+    );
   const { text, isReached } = describeProgress(goal, chartSailings, summary, today);
   return (
     <ListRow

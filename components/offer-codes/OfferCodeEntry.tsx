@@ -2,6 +2,7 @@ import * as Haptics from 'expo-haptics';
 import { router } from 'expo-router';
 import { useRef, useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -90,6 +91,8 @@ export function OfferCodeEntry({ cruise, onConfirmed }: OfferCodeEntryProps): Re
     if (code) return submitCode(code);
     setError('code', { message: UNRECOGNIZED_MESSAGE });
     setNotice('unrecognized_text');
+    // The keyboard would cover the notice.
+    Keyboard.dismiss();
   }
 
   function changeText(text: string): void {
@@ -130,8 +133,8 @@ export function OfferCodeEntry({ cruise, onConfirmed }: OfferCodeEntryProps): Re
       />
       {notice === 'unrecognized_text' && (
         <Banner
-          title="Another kind of offer?"
-          message="Its code confirms no tier."
+          title="Check it against your certificate"
+          message="Tier codes look like 2607C05. Another kind of offer confirms no tier, but you can still track it."
           action={{ label: 'Save it on a certificate', onPress: openCertificateForm }}
         />
       )}

@@ -102,7 +102,7 @@ export function LogPointsScreen({ cruise, entryId }: LogPointsScreenProps): Reac
         label="Points earned this cruise"
         hint={
           previous
-            ? `Last logged: ${formatNumber(previous.balance)} on ${formatDateTime(previous.loggedAt)}`
+            ? `${entry ? 'Entry before' : 'Last logged'}: ${formatNumber(previous.balance)} on ${formatDateTime(previous.loggedAt)}`
             : 'Read it on any slot machine, or ask at the host desk.'
         }
         placeholder="0"

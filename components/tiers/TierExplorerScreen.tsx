@@ -15,6 +15,8 @@ import { useServices } from '@/lib/services/services';
 
 import { TierCard } from './TierCard';
 
+const CONFIRMATION_HINT = 'The offer code on your certificate confirms your tier.';
+
 export function TierExplorerScreen({ cruise }: { cruise: Cruise }): ReactNode {
   const summary = useCruiseSummary(cruise);
   const { shipName, chart, tiers, effectiveTier, confirmedTier } = summary;
@@ -29,7 +31,11 @@ export function TierExplorerScreen({ cruise }: { cruise: Cruise }): ReactNode {
         <Banner
           tone="warning"
           title="Preview – not confirmed"
-          message={`${availability.description} Scan your offer code on board to confirm your tier.`}
+          message={
+            availability.isReady
+              ? CONFIRMATION_HINT
+              : `${availability.description} ${CONFIRMATION_HINT}`
+          }
           action={{
             label: 'Scan offer code',
             onPress: () => router.navigate({ pathname: '/scan', params }),
