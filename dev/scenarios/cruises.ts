@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { buildCertificate, buildCruise } from '@/test/support/builders';
 
-import { ACTIVE_CRUISE, buildEntries, TIMELINE_RECORDS } from './cruise-records';
+import { ACTIVE_CRUISE, ACTIVE_ENTRIES, buildEntries, TIMELINE_RECORDS } from './cruise-records';
 import type { Scenario } from './scenario';
 
 const records = TIMELINE_RECORDS;
@@ -20,6 +20,51 @@ const largestRecords = {
   pointEntries: buildEntries('cruise-1', '2026-06-29', [120_000, 999_999, 1_000_000]),
 };
 
+const turnaroundRecords = {
+  cruises: [
+    ACTIVE_CRUISE,
+    buildCruise({ id: 'next', sailDate: '2026-07-12', disembarkDate: '2026-07-19' }),
+  ],
+  pointEntries: ACTIVE_ENTRIES,
+};
+
+const pastCruises = ['icon', 'oasis', 'jewel', 'ovation', 'liberty', 'mariner', 'vision'].map(
+  (shipId, index) =>
+    buildCruise({
+      id: shipId,
+      shipId,
+      sailDate: `2025-0${index + 1}-03`,
+      disembarkDate: `2025-0${index + 1}-10`,
+    }),
+);
+const manyRecords = {
+  cruises: [...records.cruises, ...pastCruises],
+  pointEntries: pastCruises
+    .flatMap(({ id, sailDate }, index) => buildEntries(id, sailDate, [index * 1_150]))
+    .concat(records.pointEntries),
+};
+
+/** Relaunches with a file store whose reads fail. */
+async function failFileReads(page: Page): Promise<void> {
+  await page.addInitScript(() => {
+    Cache.prototype.match = () => Promise.reject(new Error('I/O error'));
+  });
+  await page.reload();
+  await page.getByRole('button', { name: 'Try again' }).waitFor();
+}
+
+/** The certificate form reads the clock while it renders. */
+async function failRendering(page: Page): Promise<void> {
+  await page.evaluate(() => {
+    const { clock } = window.standIns;
+    clock.getNow = () => {
+      throw new Error('clock failure');
+    };
+  });
+  await page.getByRole('button', { name: 'Add certificate' }).click();
+  await page.getByRole('button', { name: 'Try again' }).waitFor();
+}
+
 function pressSave(page: Page): Promise<void> {
   return page.getByRole('button', { name: 'Save' }).click();
 }
@@ -32,6 +77,14 @@ export const scenarios: Scenario[] = [
     path: '/',
     records: { ...records, certificates: [buildCertificate()] },
   },
+  { name: 'cruises-last-full-day', path: '/', now: '2026-07-11T16:00', records },
+  {
+    name: 'cruises-turnaround-day',
+    path: '/',
+    now: '2026-07-12T13:00',
+    records: turnaroundRecords,
+  },
+  { name: 'cruises-many', path: '/', records: manyRecords },
   { name: 'cruises-offline', path: '/', records, network: 'offline' },
   { name: 'cruises-largest', path: '/', records: largestRecords },
   {
@@ -54,6 +107,7 @@ export const scenarios: Scenario[] = [
     prepare: (page) => page.getByText('What it takes').click(),
   },
   { name: 'cruise-upcoming-preview', path: '/cruises/upcoming', records },
+  { name: 'cruise-last-full-day', path: '/cruises/cruise-1', now: '2026-07-11T16:00', records },
   { name: 'cruise-past', path: '/cruises/past', records },
   { name: 'cruise-offline', path: '/cruises/cruise-1', records, network: 'offline' },
   { name: 'cruise-largest', path: '/cruises/cruise-1', records: largestRecords },
@@ -94,6 +148,8 @@ export const scenarios: Scenario[] = [
   { name: 'casino-year', path: '/casino-year', records },
   { name: 'casino-year-empty', path: '/casino-year' },
   { name: 'casino-year-largest', path: '/casino-year', records: largestRecords },
+  { name: 'launch-unreadable-data', path: '/', network: 'offline', prepare: failFileReads },
+  { name: 'error-boundary', path: '/cruises/cruise-1', records, prepare: failRendering },
   { name: 'link-not-found', path: '/nowhere' },
   {
     name: 'launch-newer-data',

@@ -40,6 +40,18 @@ async function openBookableSailing(page: Page): Promise<void> {
   await page.getByRole('button', { name: /^Book it/ }).waitFor();
 }
 
+/** Relaunches with a file store that never finishes reading a chart. */
+async function stallChartReads(page: Page): Promise<void> {
+  await page.addInitScript(() => {
+    const { match } = Cache.prototype;
+    Cache.prototype.match = function (path) {
+      return String(path).includes('2607C') ? new Promise(() => {}) : match.call(this, path);
+    };
+  });
+  await page.reload();
+  await page.getByRole('heading').first().waitFor();
+}
+
 export const scenarios: Scenario[] = [
   { name: 'tiers-preview', path: '/tiers?cruiseId=cruise-1', records },
   {
@@ -49,6 +61,13 @@ export const scenarios: Scenario[] = [
   },
   { name: 'tiers-draft-chart', path: '/tiers?cruiseId=cruise-1', records: draftChartRecords },
   { name: 'tiers-offline', path: '/tiers?cruiseId=cruise-1', records, network: 'offline' },
+  { name: 'tiers-loading', path: '/tiers?cruiseId=cruise-1', records, prepare: stallChartReads },
+  {
+    name: 'next-tier-loading',
+    path: '/next-tier?cruiseId=cruise-1',
+    records,
+    prepare: stallChartReads,
+  },
   { name: 'next-tier', path: '/next-tier?cruiseId=cruise-1', records },
   { name: 'next-tier-saved', path: '/cruises/cruise-1', records, prepare: saveTwoSailings },
   { name: 'next-tier-top', path: '/next-tier?cruiseId=cruise-1', records: topTierRecords },
@@ -56,6 +75,7 @@ export const scenarios: Scenario[] = [
   { name: 'tier-changes', path: '/tier-changes?cruiseId=cruise-1&kind=downgraded', records },
   { name: 'tier-changes-empty', path: '/tier-changes?cruiseId=upcoming&kind=removed', records },
   { name: 'goal-empty', path: '/goal?cruiseId=cruise-1', records },
+  { name: 'goal-offline', path: '/goal?cruiseId=cruise-1', records, network: 'offline' },
   { name: 'goal-options', path: '/cruises/cruise-1', records, prepare: openGoal },
   {
     name: 'goal-on-cruise',
@@ -79,6 +99,18 @@ export const scenarios: Scenario[] = [
     async prepare(page) {
       await openBookableSailing(page);
       await pressButton(page, /^Book it/);
+    },
+  },
+  {
+    name: 'book-done',
+    path: '/sailings',
+    records: certifiedRecords,
+    async prepare(page) {
+      await pressButton(page, /^(?!.*Overlaps).*nights ·/);
+      await pressButton(page, /^Book it/);
+      await page.getByLabel('Reservation number').fill('4471902');
+      await pressButton(page, 'Mark as booked');
+      await page.getByRole('heading', { name: 'Your booking' }).waitFor();
     },
   },
 ];
