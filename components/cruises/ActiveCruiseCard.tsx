@@ -25,6 +25,8 @@ export function ActiveCruiseCard({ cruise }: { cruise: Cruise }): ReactNode {
   const today = useToday();
   const isLargeText = useIsLargeText();
   const dates = formatDateRange(cruise.sailDate, cruise.disembarkDate);
+  // On a turnaround day this sets the card apart from that of the cruise that is boarding.
+  const isEndingToday = today === cruise.disembarkDate;
   const params = { cruiseId: cruise.id };
 
   return (
@@ -33,7 +35,7 @@ export function ActiveCruiseCard({ cruise }: { cruise: Cruise }): ReactNode {
         <ShipHeader
           shipClass={shipClass}
           title={shipName}
-          detail={`${formatTripDay(cruise, today)} · ${dates}`}
+          detail={`${isEndingToday ? 'Ends today' : formatTripDay(cruise, today)} · ${dates}`}
           hasChevron
         />
         <View style={styles.body}>
@@ -51,16 +53,18 @@ export function ActiveCruiseCard({ cruise }: { cruise: Cruise }): ReactNode {
               )}
             </View>
           </View>
-          <RedeemNotice cruise={cruise} />
           <CertificateStatusLines cruiseId={cruise.id} isOpenHidden />
         </View>
       </Touchable>
-      <Button
-        label="Log points"
-        icon="add-circle"
-        onPress={() => router.navigate({ pathname: '/log-points', params })}
-        style={styles.button}
-      />
+      <View style={styles.footer}>
+        <Button
+          label="Log points"
+          icon="add-circle"
+          onPress={() => router.navigate({ pathname: '/log-points', params })}
+          variant={isEndingToday ? 'secondary' : 'primary'}
+        />
+        <RedeemNotice cruise={cruise} />
+      </View>
     </Card>
   );
 }
@@ -71,5 +75,5 @@ const styles = StyleSheet.create({
   balanceRow: { flexDirection: 'row' },
   tier: { flexShrink: 1, gap: spacing.xxs },
   stackedTier: { alignItems: 'center' },
-  button: { marginHorizontal: spacing.lg, marginBottom: spacing.lg },
+  footer: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
 });

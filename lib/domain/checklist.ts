@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { DEFAULT_ITEMS } from './checklist-defaults';
 import { compareKeys } from './compare';
-import { groupCruises, type CruiseDates } from './cruises';
+import { getLastFullDay, groupCruises, type CruiseDates } from './cruises';
 import {
   addDays,
   toCalendarDate,
@@ -56,7 +56,7 @@ export function getCurrentPhase(cruise: CruiseDates, now: Timestamp): ChecklistP
   if (date > cruise.disembarkDate) return null;
   if (now < toLocalTimestamp(cruise.sailDate, BOARDING_END_HOUR)) return 'boarding';
   if (date === cruise.disembarkDate) return 'debarkation';
-  return date === addDays(cruise.disembarkDate, -1) ? 'before_last_night' : 'nightly';
+  return date === getLastFullDay(cruise) ? 'before_last_night' : 'nightly';
 }
 
 /** A default item is stored only once it is touched, under an id that every phone derives alike. */

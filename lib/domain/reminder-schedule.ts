@@ -9,8 +9,7 @@ import {
   type MissingCertificate,
 } from './certificates';
 import { compareKeys } from './compare';
-import { getCruiseRoute } from './cruises';
-import { getLastFullDay } from './cruises';
+import { getCruiseRoute, getLastFullDay } from './cruises';
 import {
   addDays,
   formatShortDate,

@@ -62,6 +62,18 @@ describe('timeline', () => {
     expect(screen.getByText(expected)).toBeOnTheScreen();
   });
 
+  test('on a turnaround day the boarding cruise comes before the one that ends', async () => {
+    const next = buildCruise({ id: 'next', sailDate: '2026-07-12', disembarkDate: '2026-07-19' });
+    await renderApp({ now: '2026-07-12T13:00', records: { cruises: [buildCruise(), next] } });
+
+    const texts = screen.getAllByText(/ · Jul/);
+
+    expect(texts.map(({ props }) => props.children)).toEqual([
+      'Day 1 of 8 · Jul 12 – 19, 2026',
+      'Ends today · Jul 5 – 12, 2026',
+    ]);
+  });
+
   test('a damaged file is reported', async () => {
     await renderApp({ records, files: { 'records/records.b.json': '{"schemaVer' } });
 
