@@ -21,7 +21,7 @@ function describeBookingWindow(cruise: Cruise, today: CalendarDate): string {
   const expiresOn = getDefaultExpiry(cruise);
   return today > expiresOn
     ? `The ${BOOKING_WINDOW_DAYS} days to book ended on ${formatDate(expiresOn)}.`
-    : `Book with it by ${formatDate(expiresOn)}, which is ${BOOKING_WINDOW_DAYS} days after you disembark.`;
+    : `A certificate from this cruise must be booked by ${formatDate(expiresOn)}.`;
 }
 
 export function CruiseCertificates({ cruise }: { cruise: Cruise }): ReactNode {

@@ -20,7 +20,7 @@ const EMPTY_STATES = {
   no_chart: {
     icon: 'cloud-offline-outline',
     title: 'This chart isn’t on your phone',
-    message: 'It downloads when you’re online, once it’s out. You can still log points.',
+    message: 'New charts download when you’re online. Logging points works without one.',
   },
 } as const;
 

@@ -134,7 +134,7 @@ export function OfferCodeEntry({ cruise, onConfirmed }: OfferCodeEntryProps): Re
       {notice === 'unrecognized_text' && (
         <Banner
           title="Check it against your certificate"
-          message="Tier codes look like 2607C05. Another kind of offer confirms no tier, but you can still track it."
+          message="Other kinds of offer confirm no tier."
           action={{ label: 'Save it on a certificate', onPress: openCertificateForm }}
         />
       )}

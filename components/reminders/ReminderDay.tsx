@@ -5,6 +5,7 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
+import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import { colors } from '@/constants/theme';
 import { countDays, formatTime, formatWeekdayDate, type CalendarDate } from '@/lib/domain/dates';
 import { formatCount } from '@/lib/domain/format';
@@ -17,12 +18,13 @@ import { useOpenRoute } from './use-open-route';
 
 function ReminderRow({ reminder }: { reminder: DatedReminder }): ReactNode {
   const openRoute = useOpenRoute();
+  const isLargeText = useIsLargeText();
   const hasPassed = reminder.fireAt <= useNow();
   const isBlocked = useNotificationPermission().status !== 'granted';
   const isMuted = hasPassed || isBlocked;
   const { icon, color } = REMINDER_APPEARANCES[reminder.kind];
   const time = (
-    <View style={styles.time}>
+    <View style={!isLargeText && styles.time}>
       <Text variant="label" color={isMuted ? colors.textMuted : colors.text} isTabular>
         {formatTime(reminder.fireAt)}
       </Text>

@@ -122,7 +122,7 @@ test('a closed certificate whose cruise is deleted stays on Cruises', async () =
 });
 
 test.each([
-  ['2026-08-11T12:00', 'Book with it by Aug 11, 2026, which is 30 days after you disembark.'],
+  ['2026-08-11T12:00', 'A certificate from this cruise must be booked by Aug 11, 2026.'],
   ['2026-08-12T12:00', 'The 30 days to book ended on Aug 11, 2026.'],
 ])('at %s a cruise without a certificate reads "%s"', async (now, expected) => {
   await renderApp({ path: '/cruises/cruise-1', now, records: { cruises } });
