@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 import { buildCruise, buildPointEntry } from '@/test/support/builders';
 import { buildCatalogReply } from '@/test/support/catalog-reply';
@@ -103,6 +104,30 @@ describe('form', () => {
     await press('Save');
 
     expect(screen.getByRole('alert', { name: 'Choose your ship.' })).toBeOnTheScreen();
+  });
+
+  test('a refused save scrolls to the field that is missing', async () => {
+    const scrollTo = jest.spyOn(ScrollView.prototype, 'scrollTo').mockClear();
+    await renderApp({ path: '/cruise-form' });
+    fireEvent(screen.getByText('Ship'), 'layout', {
+      nativeEvent: { layout: { y: 128, height: 80 } },
+    });
+
+    await press('Save');
+
+    expect(scrollTo).toHaveBeenCalledWith(expect.objectContaining({ y: 120 }));
+  });
+
+  test('a calendar that unfolds is scrolled into view', async () => {
+    const scrollTo = jest.spyOn(ScrollView.prototype, 'scrollTo').mockClear();
+    await renderApp({ path: '/cruise-form' });
+    await press(/^Disembark date/);
+
+    fireEvent(screen.getByText('Disembark date'), 'layout', {
+      nativeEvent: { layout: { y: 308, height: 420 } },
+    });
+
+    expect(scrollTo).toHaveBeenCalledWith(expect.objectContaining({ y: 300 }));
   });
 
   test.each([
