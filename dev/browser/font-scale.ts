@@ -33,7 +33,10 @@ function scaleLength(length: string, scale: number): string {
 }
 
 function scaleTexts(fontScale: number): void {
-  const elements = [...document.querySelectorAll<HTMLElement>(TEXT_SELECTOR)];
+  // Hidden text is skipped, because rescaling the list of a covered screen stalls the page.
+  const elements = [...document.querySelectorAll<HTMLElement>(TEXT_SELECTOR)].filter((element) =>
+    element.checkVisibility(),
+  );
   for (const element of elements) element.removeAttribute('data-scaled');
   const measurements = elements.map((element) => {
     const { fontSize, lineHeight } = getComputedStyle(element);

@@ -103,10 +103,12 @@ export const scenarios: Scenario[] = [
   },
   {
     name: 'book-done',
+    now: '2026-07-20T12:00',
     path: '/sailings',
     records: certifiedRecords,
     async prepare(page) {
-      await pressButton(page, /^(?!.*Overlaps).*nights ·/);
+      await page.getByLabel('Search sailings').fill('Jewel');
+      await pressButton(page, /Jewel.*nights ·/);
       await pressButton(page, /^Book it/);
       await page.getByLabel('Reservation number').fill('4471902');
       await pressButton(page, 'Mark as booked');
