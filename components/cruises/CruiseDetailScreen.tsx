@@ -38,6 +38,7 @@ export function CruiseDetailScreen({ cruise }: { cruise: Cruise }): ReactNode {
   const { dialogs } = useServices();
   const saveChanges = useSaveChanges();
   const availability = getChartAvailability(summary);
+  const missingChartColor = phase === 'past' ? colors.textSecondary : colors.warning;
   const params = { cruiseId: cruise.id };
   const today = useToday();
   // From the day of disembarkation, an open deadline matters more than the balance.
@@ -106,7 +107,7 @@ export function CruiseDetailScreen({ cruise }: { cruise: Cruise }): ReactNode {
         />
         <ListRow
           icon={availability.isReady ? 'cloud-done' : 'time'}
-          iconColor={availability.isReady ? colors.success : colors.textSecondary}
+          iconColor={availability.isReady ? colors.success : missingChartColor}
           title={`Reward chart ${summary.expectedChartId}`}
           subtitle={availability.isReady ? availability.shortLabel : availability.description}
           onPress={() => router.navigate({ pathname: '/choose-chart', params })}
