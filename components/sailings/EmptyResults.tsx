@@ -36,6 +36,7 @@ export function EmptyResults({ index, source, lockedListings }: EmptyResultsProp
     const hasFlyer = source.tier?.hasFlyer;
     return (
       <EmptyState
+        isCompact
         icon="document-text-outline"
         title={hasFlyer ? 'No sailings left at this tier' : 'List not available yet'}
         message={
@@ -50,6 +51,7 @@ export function EmptyResults({ index, source, lockedListings }: EmptyResultsProp
   if (index.items.length === 0) {
     return (
       <EmptyState
+        isCompact
         icon="boat-outline"
         title="No upcoming sailings"
         message="This chart lists nothing that has yet to sail. A newer one may be out."
@@ -62,6 +64,7 @@ export function EmptyResults({ index, source, lockedListings }: EmptyResultsProp
   if (lockedMatchCount > 0) {
     return (
       <EmptyState
+        isCompact
         icon="lock-closed-outline"
         title="None at your tier"
         message={`${formatCount(lockedMatchCount, 'sailing matches', 'sailings match')} at other tiers.`}
@@ -74,6 +77,7 @@ export function EmptyResults({ index, source, lockedListings }: EmptyResultsProp
   if (!loosening) {
     return (
       <EmptyState
+        isCompact
         icon="funnel-outline"
         title="No sailings match"
         message="Clearing one filter isn’t enough, so start again with fewer."
@@ -88,6 +92,7 @@ export function EmptyResults({ index, source, lockedListings }: EmptyResultsProp
   const name = key === 'query' ? 'the search' : `the ${FILTER_LABELS[key]} filter`;
   return (
     <EmptyState
+      isCompact
       icon="funnel-outline"
       title="No sailings match"
       message={`Without ${describeFilter(filters, key, ships)} you would see ${formatCount(count, 'sailing')}.`}

@@ -77,7 +77,7 @@ export function PointsSourceSheet({ selectedSource }: { selectedSource: PointsSo
   return (
     <Screen isModal title="Whose points">
       <Text color={colors.textSecondary} style={styles.introduction}>
-        Cabins and upgrades follow the points you choose.
+        Cabins follow the points you choose.
       </Text>
       {Object.entries(GROUPS).map(([kind, { title }]) => {
         const groupSources = sources.filter((source) => source.kind === kind);

@@ -62,7 +62,7 @@ export function SavedSailings({ source }: { source: PointsSource }): ReactNode {
           <EmptyState
             icon="heart-outline"
             title="No saved sailings"
-            message="Tap the heart on a sailing you would take, and follow its cabin here."
+            message="Tap the heart on a sailing you would take to keep it here."
             action={{
               label: 'Browse sailings',
               onPress: () => router.dismissTo(getSailingsHref(source.params)),
