@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { colors } from '@/constants/theme';
 import { groupByClass, searchShips } from '@/lib/domain/casinos';
 import { formatShipClass } from '@/lib/domain/catalog';
-import { groupCruises } from '@/lib/domain/cruises';
+import { groupCruises } from '@/lib/domain/cruises/cruises';
 import { useRecords } from '@/lib/records/hooks';
 import { useToday } from '@/lib/services/time';
 

@@ -5,9 +5,15 @@ import { Field } from '@/components/ui/Field';
 import { PickerField } from '@/components/ui/PickerField';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TextField } from '@/components/ui/TextField';
-import type { CertificateFields, CertificateInput } from '@/lib/domain/certificate-form';
-import { CERTIFICATE_STATUS_LABELS, type CertificateSummary } from '@/lib/domain/certificates';
-import { findOfferCode } from '@/lib/domain/offer-code';
+import type {
+  CertificateFields,
+  CertificateInput,
+} from '@/lib/domain/certificates/certificate-form';
+import {
+  CERTIFICATE_STATUS_LABELS,
+  type CertificateSummary,
+} from '@/lib/domain/certificates/certificates';
+import { findOfferCode } from '@/lib/domain/certificates/offer-code';
 import { certificateSchema } from '@/lib/domain/records';
 import { findTier, formatTier } from '@/lib/domain/tiers';
 

@@ -12,10 +12,10 @@ import {
   createCertificateFormSchema,
   toCertificateInput,
   type CertificateFields,
-} from '@/lib/domain/certificate-form';
-import { summarizeCertificate } from '@/lib/domain/certificates';
-import { deleteRecord, putRecord } from '@/lib/domain/changes';
+} from '@/lib/domain/certificates/certificate-form';
+import { summarizeCertificate } from '@/lib/domain/certificates/certificates';
 import type { Certificate } from '@/lib/domain/records';
+import { deleteRecord, putRecord } from '@/lib/domain/snapshots/changes';
 import { useRecords, useSaveChanges } from '@/lib/records/hooks';
 import { useServices } from '@/lib/services/services';
 import { useToday } from '@/lib/services/time';

@@ -4,7 +4,7 @@ import { useCruiseSummary } from '@/components/cruises/use-cruise-summary';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { closeScreen } from '@/components/ui/ScreenHeader';
-import { createCertificate } from '@/lib/domain/certificate-form';
+import { createCertificate } from '@/lib/domain/certificates/certificate-form';
 import type { Cruise } from '@/lib/domain/records';
 import { useRecords } from '@/lib/records/hooks';
 import { useServices } from '@/lib/services/services';

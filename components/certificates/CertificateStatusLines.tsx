@@ -5,7 +5,10 @@ import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { colors, spacing } from '@/constants/theme';
-import { CERTIFICATE_STATUS_LABELS, type CertificateSummary } from '@/lib/domain/certificates';
+import {
+  CERTIFICATE_STATUS_LABELS,
+  type CertificateSummary,
+} from '@/lib/domain/certificates/certificates';
 import { formatShortDate } from '@/lib/domain/dates';
 import { formatUsd } from '@/lib/domain/format';
 

@@ -14,7 +14,7 @@ import {
   formatCertificateTitle,
   formatDaysLeft,
   type CertificateSummary,
-} from '@/lib/domain/certificates';
+} from '@/lib/domain/certificates/certificates';
 import { formatDate, formatShortDate } from '@/lib/domain/dates';
 import { formatTier } from '@/lib/domain/tiers';
 

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { ReminderWarning } from '@/components/reminders/ReminderWarning';
 import { Button } from '@/components/ui/Button';
 import { Section } from '@/components/ui/Section';
-import { BOOKING_WINDOW_DAYS, getDefaultExpiry } from '@/lib/domain/certificates';
+import { BOOKING_WINDOW_DAYS, getDefaultExpiry } from '@/lib/domain/certificates/certificates';
 import { formatDate, type CalendarDate } from '@/lib/domain/dates';
 import type { Cruise } from '@/lib/domain/records';
 import { useToday } from '@/lib/services/time';

@@ -3,9 +3,12 @@ import type { ReactNode } from 'react';
 import { ReminderWarning } from '@/components/reminders/ReminderWarning';
 import { Button } from '@/components/ui/Button';
 import { DateField } from '@/components/ui/DateField';
-import { getDefaultExpiry, type CertificateSummary } from '@/lib/domain/certificates';
+import { getDefaultExpiry, type CertificateSummary } from '@/lib/domain/certificates/certificates';
 import { formatShortDate, formatTime } from '@/lib/domain/dates';
-import { createCertificateReminders, type DatedReminder } from '@/lib/domain/reminder-schedule';
+import {
+  createCertificateReminders,
+  type DatedReminder,
+} from '@/lib/domain/reminders/reminder-schedule';
 import { usePreferences } from '@/lib/records/hooks';
 import { useNotificationPermission } from '@/lib/records/notification-permission';
 import { useNow } from '@/lib/services/time';

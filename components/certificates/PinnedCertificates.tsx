@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { ReminderWarning } from '@/components/reminders/ReminderWarning';
 import { SectionHeader } from '@/components/ui/Section';
 import { sizes, spacing } from '@/constants/theme';
-import { groupCruises } from '@/lib/domain/cruises';
+import { groupCruises } from '@/lib/domain/cruises/cruises';
 import { formatCount } from '@/lib/domain/format';
 import { useRecords } from '@/lib/records/hooks';
 import { useToday } from '@/lib/services/time';

@@ -14,7 +14,7 @@ import {
   CERTIFICATE_STATUS_LABELS,
   formatDaysLeft,
   type CertificateSummary,
-} from '@/lib/domain/certificates';
+} from '@/lib/domain/certificates/certificates';
 
 import { getCertificateColor } from './certificate-colors';
 

@@ -6,7 +6,7 @@ import { OFFER_CODE_INPUT } from '@/components/offer-codes/offer-code-input';
 import { FieldError, INPUT_APPEARANCE } from '@/components/ui/Field';
 import { Text } from '@/components/ui/Text';
 import { colors, fonts, sizes, spacing, typography } from '@/constants/theme';
-import { findOfferCode } from '@/lib/domain/offer-code';
+import { findOfferCode } from '@/lib/domain/certificates/offer-code';
 
 import { getCertificateColor } from './certificate-colors';
 import type { CertificateFieldsProps } from './CertificateFields';

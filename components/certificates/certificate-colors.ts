@@ -1,5 +1,5 @@
 import { colors } from '@/constants/theme';
-import type { CertificateSummary, Urgency } from '@/lib/domain/certificates';
+import type { CertificateSummary, Urgency } from '@/lib/domain/certificates/certificates';
 
 export const URGENCY_COLORS: Record<Urgency, string> = {
   normal: colors.accent,

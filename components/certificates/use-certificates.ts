@@ -5,7 +5,7 @@ import {
   listOpenCertificates,
   type CertificateSummary,
   type MissingCertificate,
-} from '@/lib/domain/certificates';
+} from '@/lib/domain/certificates/certificates';
 import { useRecords } from '@/lib/records/hooks';
 import { useToday } from '@/lib/services/time';
 

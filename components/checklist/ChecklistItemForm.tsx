@@ -9,10 +9,10 @@ import { FormScreen } from '@/components/ui/FormScreen';
 import { Row } from '@/components/ui/Row';
 import { TextField } from '@/components/ui/TextField';
 import { useFormScreen } from '@/components/ui/use-form-screen';
-import { deleteRecord, putRecord } from '@/lib/domain/changes';
-import { checklistItemFormSchema } from '@/lib/domain/checklist';
-import { PHASE_LABELS } from '@/lib/domain/checklist-defaults';
+import { checklistItemFormSchema } from '@/lib/domain/checklist/checklist';
+import { PHASE_LABELS } from '@/lib/domain/checklist/checklist-defaults';
 import { CHECKLIST_PHASES, type ChecklistItem, type ChecklistPhase } from '@/lib/domain/records';
+import { deleteRecord, putRecord } from '@/lib/domain/snapshots/changes';
 import { useSaveChanges } from '@/lib/records/hooks';
 import { useServices } from '@/lib/services/services';
 

@@ -9,8 +9,8 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors, radii, spacing } from '@/constants/theme';
-import { putRecord } from '@/lib/domain/changes';
-import { toggleEntry, type ChecklistEntry } from '@/lib/domain/checklist';
+import { toggleEntry, type ChecklistEntry } from '@/lib/domain/checklist/checklist';
+import { putRecord } from '@/lib/domain/snapshots/changes';
 import { useSaveChanges } from '@/lib/records/hooks';
 import { useServices } from '@/lib/services/services';
 

@@ -9,7 +9,7 @@ import { TabScreen } from '@/components/ui/Screen';
 import { sizes, spacing } from '@/constants/theme';
 import { useCatalog } from '@/lib/catalog/hooks';
 import { getShipName, shortenShipName } from '@/lib/domain/catalog';
-import { listChecklistCruises } from '@/lib/domain/checklist';
+import { listChecklistCruises } from '@/lib/domain/checklist/checklist';
 import { formatDate } from '@/lib/domain/dates';
 import type { Cruise } from '@/lib/domain/records';
 import { useRecords } from '@/lib/records/hooks';

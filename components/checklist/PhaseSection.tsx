@@ -10,8 +10,8 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import { colors, spacing } from '@/constants/theme';
-import type { ChecklistSection } from '@/lib/domain/checklist';
-import { PHASE_LABELS } from '@/lib/domain/checklist-defaults';
+import type { ChecklistSection } from '@/lib/domain/checklist/checklist';
+import { PHASE_LABELS } from '@/lib/domain/checklist/checklist-defaults';
 import type { ChecklistPhase } from '@/lib/domain/records';
 
 import { CHECKBOX_SIZE, ChecklistRow, checklistRowStyles } from './ChecklistRow';

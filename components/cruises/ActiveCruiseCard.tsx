@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import { colors, spacing } from '@/constants/theme';
-import { formatTripDay } from '@/lib/domain/cruises';
+import { formatTripDay } from '@/lib/domain/cruises/cruises';
 import { formatDateRange } from '@/lib/domain/dates';
 import type { Cruise } from '@/lib/domain/records';
 import { formatPointsToNext, formatTier } from '@/lib/domain/tiers';

@@ -18,8 +18,8 @@ import {
   getBlankCruiseForm,
   getMovedDisembarkDate,
   toCruiseForm,
-} from '@/lib/domain/cruise-form';
-import { countNights, getCruisePhase } from '@/lib/domain/cruises';
+} from '@/lib/domain/cruises/cruise-form';
+import { countNights, getCruisePhase } from '@/lib/domain/cruises/cruises';
 import type { CalendarDate } from '@/lib/domain/dates';
 import { formatCount } from '@/lib/domain/format';
 import type { Cruise } from '@/lib/domain/records';

@@ -13,7 +13,7 @@ import { TabHeader } from '@/components/ui/ScreenHeader';
 import { SectionHeader } from '@/components/ui/Section';
 import { Wordmark } from '@/components/ui/Wordmark';
 import { sizes, spacing } from '@/constants/theme';
-import { groupCruises, type CruisePhase } from '@/lib/domain/cruises';
+import { groupCruises, type CruisePhase } from '@/lib/domain/cruises/cruises';
 import type { Cruise } from '@/lib/domain/records';
 import { useRecords } from '@/lib/records/hooks';
 import { useToday } from '@/lib/services/time';

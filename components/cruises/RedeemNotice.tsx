@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
-import { getLastFullDay } from '@/lib/domain/cruises';
+import { getLastFullDay } from '@/lib/domain/cruises/cruises';
 import type { Cruise } from '@/lib/domain/records';
 import { useToday } from '@/lib/services/time';
 

@@ -1,7 +1,7 @@
 import { useShallow } from 'zustand/shallow';
 
 import { useCatalog } from '@/lib/catalog/hooks';
-import { summarizeCruise, type CruiseSummary } from '@/lib/domain/cruise-summary';
+import { summarizeCruise, type CruiseSummary } from '@/lib/domain/cruises/cruise-summary';
 import type { Cruise } from '@/lib/domain/records';
 import { useRecords } from '@/lib/records/hooks';
 import { useToday } from '@/lib/services/time';

@@ -5,7 +5,7 @@ import { getSailingHref } from '@/components/sailings/hrefs';
 import { SailingRow } from '@/components/sailings/SailingRow';
 import { SaveButton } from '@/components/saved/SaveButton';
 import { Text } from '@/components/ui/Text';
-import type { CruiseSummary } from '@/lib/domain/cruise-summary';
+import type { CruiseSummary } from '@/lib/domain/cruises/cruise-summary';
 import { describeChange, type SailingChange } from '@/lib/domain/decisions/tier-comparison';
 
 import { CHANGE_APPEARANCES } from './change-kinds';

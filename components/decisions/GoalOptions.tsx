@@ -11,7 +11,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { colors, spacing } from '@/constants/theme';
 import { useCatalog } from '@/lib/catalog/hooks';
 import { getDepartureId, type Sailing } from '@/lib/domain/catalog';
-import type { CruiseSummary } from '@/lib/domain/cruise-summary';
+import type { CruiseSummary } from '@/lib/domain/cruises/cruise-summary';
 import { getGoalProgress, listGoalCabins } from '@/lib/domain/decisions/goal';
 import type { Goal } from '@/lib/domain/records';
 import { describeDeparture, toDeparture } from '@/lib/domain/sailings/saved';

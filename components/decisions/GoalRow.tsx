@@ -5,7 +5,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { colors } from '@/constants/theme';
 import { useCatalog, useChartSailings, type ChartSailings } from '@/lib/catalog/hooks';
 import { CABIN_LABELS } from '@/lib/domain/cabins';
-import type { CruiseSummary } from '@/lib/domain/cruise-summary';
+import type { CruiseSummary } from '@/lib/domain/cruises/cruise-summary';
 import type { CalendarDate } from '@/lib/domain/dates';
 import { getGoalProgress } from '@/lib/domain/decisions/goal';
 import type { Goal } from '@/lib/domain/records';

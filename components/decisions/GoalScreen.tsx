@@ -10,9 +10,9 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useSaveAndClose } from '@/components/ui/use-save-and-close';
 import { colors } from '@/constants/theme';
-import { putRecord } from '@/lib/domain/changes';
 import type { Cruise, Goal } from '@/lib/domain/records';
 import { findDeparture } from '@/lib/domain/sailings/saved';
+import { putRecord } from '@/lib/domain/snapshots/changes';
 import { useRecords, useSaveChanges } from '@/lib/records/hooks';
 
 import { ComparisonPlaceholder } from './ComparisonPlaceholder';

@@ -8,7 +8,7 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { StatStrip } from '@/components/ui/StatStrip';
 import { Text } from '@/components/ui/Text';
 import { colors } from '@/constants/theme';
-import type { CruiseSummary } from '@/lib/domain/cruise-summary';
+import type { CruiseSummary } from '@/lib/domain/cruises/cruise-summary';
 import { countChanges } from '@/lib/domain/decisions/tier-comparison';
 import { formatNumber } from '@/lib/domain/format';
 

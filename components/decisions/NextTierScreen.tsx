@@ -14,8 +14,8 @@ import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { colors } from '@/constants/theme';
 import { useCatalog } from '@/lib/catalog/hooks';
-import { getChartAvailability } from '@/lib/domain/chart-availability';
-import type { CruiseSummary } from '@/lib/domain/cruise-summary';
+import { getChartAvailability } from '@/lib/domain/cruises/chart-availability';
+import type { CruiseSummary } from '@/lib/domain/cruises/cruise-summary';
 import {
   CHANGE_KINDS,
   countChanges,

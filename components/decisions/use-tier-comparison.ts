@@ -1,6 +1,6 @@
 import { useFilters } from '@/components/sailings/browser-store';
 import { useCatalog } from '@/lib/catalog/hooks';
-import type { CruiseSummary } from '@/lib/domain/cruise-summary';
+import type { CruiseSummary } from '@/lib/domain/cruises/cruise-summary';
 import {
   compareTiers,
   describeSavedChanges,

@@ -14,9 +14,9 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useSaveAndClose } from '@/components/ui/use-save-and-close';
 import { colors, spacing } from '@/constants/theme';
 import { useCatalog, useCatalogStatus } from '@/lib/catalog/hooks';
-import { getDefaultChartId } from '@/lib/domain/cruise-chart';
+import { groupChartsByMonth, setCruiseChart } from '@/lib/domain/certificates/offer-code-changes';
+import { getDefaultChartId } from '@/lib/domain/cruises/cruise-chart';
 import { formatMonth } from '@/lib/domain/dates';
-import { groupChartsByMonth, setCruiseChart } from '@/lib/domain/offer-code-changes';
 import type { Cruise } from '@/lib/domain/records';
 
 import { useChangeCruiseChart } from './use-change-cruise-chart';

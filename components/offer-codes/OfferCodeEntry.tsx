@@ -10,9 +10,13 @@ import { FormScreen } from '@/components/ui/FormScreen';
 import { TextField } from '@/components/ui/TextField';
 import { useCatalog } from '@/lib/catalog/hooks';
 import { getShipName, parseChartId } from '@/lib/domain/catalog';
+import { findOfferCode, type OfferCode } from '@/lib/domain/certificates/offer-code';
+import {
+  applyOfferCode,
+  hasUnknownTier,
+  isFromOtherMonth,
+} from '@/lib/domain/certificates/offer-code-changes';
 import { formatDate, formatMonth } from '@/lib/domain/dates';
-import { findOfferCode, type OfferCode } from '@/lib/domain/offer-code';
-import { applyOfferCode, hasUnknownTier, isFromOtherMonth } from '@/lib/domain/offer-code-changes';
 import type { Cruise } from '@/lib/domain/records';
 import { useServices } from '@/lib/services/services';
 

@@ -1,5 +1,5 @@
-import { putRecord } from '@/lib/domain/changes';
 import type { Cruise } from '@/lib/domain/records';
+import { putRecord } from '@/lib/domain/snapshots/changes';
 import { useSaveChanges } from '@/lib/records/hooks';
 import { useServices } from '@/lib/services/services';
 

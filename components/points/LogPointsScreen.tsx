@@ -9,17 +9,17 @@ import { FormScreen } from '@/components/ui/FormScreen';
 import { TextField } from '@/components/ui/TextField';
 import { useFormScreen } from '@/components/ui/use-form-screen';
 import { typography } from '@/constants/theme';
-import { deleteRecord, putRecord } from '@/lib/domain/changes';
-import { formatDateTime } from '@/lib/domain/dates';
-import { formatCount, formatNumber } from '@/lib/domain/format';
 import {
   findPreviousEntry,
   getNextLoggedAt,
   isFirstAboveLimit,
   pointEntryFormSchema,
   type PointEntryFields,
-} from '@/lib/domain/point-entries';
+} from '@/lib/domain/cruises/point-entries';
+import { formatDateTime } from '@/lib/domain/dates';
+import { formatCount, formatNumber } from '@/lib/domain/format';
 import type { Cruise } from '@/lib/domain/records';
+import { deleteRecord, putRecord } from '@/lib/domain/snapshots/changes';
 import { getTierIndex } from '@/lib/domain/tiers';
 import { useSaveChanges } from '@/lib/records/hooks';
 import { useServices } from '@/lib/services/services';

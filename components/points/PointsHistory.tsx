@@ -11,10 +11,10 @@ import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors, spacing } from '@/constants/theme';
-import type { CruiseSummary } from '@/lib/domain/cruise-summary';
+import type { CruiseSummary } from '@/lib/domain/cruises/cruise-summary';
+import { findPreviousEntry } from '@/lib/domain/cruises/point-entries';
 import { formatDateTime } from '@/lib/domain/dates';
 import { formatCount, formatSignedNumber } from '@/lib/domain/format';
-import { findPreviousEntry } from '@/lib/domain/point-entries';
 import type { PointEntry } from '@/lib/domain/records';
 
 import { HistoryChart } from './HistoryChart';

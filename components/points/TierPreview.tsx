@@ -6,7 +6,7 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { colors } from '@/constants/theme';
 import type { Tier } from '@/lib/domain/catalog';
-import { parsePoints } from '@/lib/domain/points-input';
+import { parsePoints } from '@/lib/domain/cruises/points-input';
 import { formatPointsToNext, formatTier, getTierProgress } from '@/lib/domain/tiers';
 
 interface TierPreviewProps {

@@ -6,7 +6,7 @@ import { ShipBackdrop } from '@/components/ui/ShipBackdrop';
 import { Text } from '@/components/ui/Text';
 import { colors, spacing } from '@/constants/theme';
 import { useCatalog } from '@/lib/catalog/hooks';
-import { formatNextChartDate, getNextChartDate } from '@/lib/domain/next-chart-date';
+import { formatNextChartDate, getNextChartDate } from '@/lib/domain/reminders/next-chart-date';
 import { useToday } from '@/lib/services/time';
 
 const EXPLANATIONS = {

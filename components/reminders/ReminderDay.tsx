@@ -9,7 +9,7 @@ import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import { colors } from '@/constants/theme';
 import { countDays, formatTime, formatWeekdayDate, type CalendarDate } from '@/lib/domain/dates';
 import { formatCount } from '@/lib/domain/format';
-import type { DatedReminder } from '@/lib/domain/reminder-schedule';
+import type { DatedReminder } from '@/lib/domain/reminders/reminder-schedule';
 import { useNotificationPermission } from '@/lib/records/notification-permission';
 import { useNow, useToday } from '@/lib/services/time';
 

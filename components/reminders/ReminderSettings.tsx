@@ -5,7 +5,7 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow, SwitchRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { formatDateTime } from '@/lib/domain/dates';
-import { REMINDER_KINDS, type ReminderKind } from '@/lib/domain/reminder';
+import { REMINDER_KINDS, type ReminderKind } from '@/lib/domain/reminders/reminder';
 import { useAwaitWrite, usePreferences } from '@/lib/records/hooks';
 import { useNotificationPermission } from '@/lib/records/notification-permission';
 import { useStorage } from '@/lib/records/storage';

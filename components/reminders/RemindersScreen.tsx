@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { Banner } from '@/components/ui/Banner';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
-import { MAX_PENDING_REMINDERS } from '@/lib/domain/reminder';
-import { groupRemindersByDate } from '@/lib/domain/reminder-schedule';
+import { MAX_PENDING_REMINDERS } from '@/lib/domain/reminders/reminder';
+import { groupRemindersByDate } from '@/lib/domain/reminders/reminder-schedule';
 import { usePreferences } from '@/lib/records/hooks';
 import { useToday } from '@/lib/services/time';
 

@@ -1,6 +1,6 @@
 import type { IconName } from '@/components/ui/Icon';
 import { colors } from '@/constants/theme';
-import type { ReminderKind } from '@/lib/domain/reminder';
+import type { ReminderKind } from '@/lib/domain/reminders/reminder';
 
 interface ReminderAppearance {
   icon: IconName;

@@ -1,5 +1,5 @@
 import { useCatalog } from '@/lib/catalog/hooks';
-import { listReminders, type DatedReminder } from '@/lib/domain/reminder-schedule';
+import { listReminders, type DatedReminder } from '@/lib/domain/reminders/reminder-schedule';
 import { usePreferences, useRecords } from '@/lib/records/hooks';
 import { useToday } from '@/lib/services/time';
 

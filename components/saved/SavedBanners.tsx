@@ -2,11 +2,11 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
-import { deleteRecord } from '@/lib/domain/changes';
 import { formatCount } from '@/lib/domain/format';
 import type { SavedSailing } from '@/lib/domain/records';
 import { hasDeparted } from '@/lib/domain/sailings/listings';
 import { canSaveSailing, FREE_SAVE_LIMIT } from '@/lib/domain/sailings/saved';
+import { deleteRecord } from '@/lib/domain/snapshots/changes';
 import { useIsPlus } from '@/lib/records/entitlement';
 import { useSaveChanges } from '@/lib/records/hooks';
 import { useToday } from '@/lib/services/time';

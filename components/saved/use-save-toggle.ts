@@ -2,8 +2,8 @@ import { router, useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useRef } from 'react';
 
 import { getDepartureId, type Departure } from '@/lib/domain/catalog';
-import { deleteRecord } from '@/lib/domain/changes';
 import { canSaveSailing, saveSailing } from '@/lib/domain/sailings/saved';
+import { deleteRecord } from '@/lib/domain/snapshots/changes';
 import { useIsPlus } from '@/lib/records/entitlement';
 import { useRecords, useSaveChanges } from '@/lib/records/hooks';
 import { useServices } from '@/lib/services/services';

@@ -9,7 +9,7 @@ import { Screen } from '@/components/ui/Screen';
 import { closeScreen } from '@/components/ui/ScreenHeader';
 import { useShowToast } from '@/components/ui/Toast';
 import { colors } from '@/constants/theme';
-import { resetSnapshot } from '@/lib/domain/reset';
+import { resetSnapshot } from '@/lib/domain/snapshots/reset';
 import { useAwaitWrite } from '@/lib/records/hooks';
 import { useStorage } from '@/lib/records/storage';
 import { useSyncEngine } from '@/lib/records/sync';

@@ -7,7 +7,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { TabScreen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { colors } from '@/constants/theme';
-import { REMINDER_KINDS } from '@/lib/domain/reminder';
+import { REMINDER_KINDS } from '@/lib/domain/reminders/reminder';
 import { usePreferences } from '@/lib/records/hooks';
 import { useNotificationPermission } from '@/lib/records/notification-permission';
 

@@ -1,6 +1,6 @@
 import { useCatalog } from '@/lib/catalog/hooks';
-import { createBackup } from '@/lib/domain/backup';
 import { createCsvFile, type CsvTable } from '@/lib/domain/csv-export';
+import { createBackup } from '@/lib/domain/snapshots/backup';
 import { useStorage } from '@/lib/records/storage';
 import { useServices } from '@/lib/services/services';
 import type { SharedFile } from '@/lib/services/sharing';

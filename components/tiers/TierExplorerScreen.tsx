@@ -8,7 +8,7 @@ import { getSailingsHref } from '@/components/sailings/hrefs';
 import { Banner } from '@/components/ui/Banner';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
-import { getChartAvailability } from '@/lib/domain/chart-availability';
+import { getChartAvailability } from '@/lib/domain/cruises/chart-availability';
 import type { Cruise } from '@/lib/domain/records';
 import { formatChartName } from '@/lib/domain/sailings/points-source';
 import { useServices } from '@/lib/services/services';

@@ -1,4 +1,4 @@
-import { buildChecklist, toggleEntry } from '@/lib/domain/checklist';
+import { buildChecklist, toggleEntry } from '@/lib/domain/checklist/checklist';
 import type { ChecklistItem } from '@/lib/domain/records';
 import { buildCruise, toTimestamp } from '@/test/support/builders';
 

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { EMPTY_SNAPSHOT } from '@/lib/domain/snapshot';
-import { serializeSnapshot } from '@/lib/domain/snapshot-file';
+import { EMPTY_SNAPSHOT } from '@/lib/domain/snapshots/snapshot';
+import { serializeSnapshot } from '@/lib/domain/snapshots/snapshot-file';
 import {
   buildCertificate,
   buildCruise,

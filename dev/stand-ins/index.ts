@@ -1,4 +1,4 @@
-import type { Snapshot } from '@/lib/domain/snapshot';
+import type { Snapshot } from '@/lib/domain/snapshots/snapshot';
 import type { Preferences } from '@/lib/records/preferences';
 import { openStorage } from '@/lib/records/storage';
 import type { FileStore } from '@/lib/services/file-store';

@@ -1,4 +1,4 @@
-import type { Reminder } from '@/lib/domain/reminder';
+import type { Reminder } from '@/lib/domain/reminders/reminder';
 import type { Notifier } from '@/lib/services/notifier';
 import type { Clock, PermissionStatus } from '@/lib/services/platform';
 

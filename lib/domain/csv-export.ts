@@ -2,10 +2,10 @@ import Papa from 'papaparse';
 
 import { CABIN_LABELS } from './cabins';
 import { getShipName, type CatalogSummary } from './catalog';
-import { listCertificates } from './certificates';
+import { listCertificates } from './certificates/certificates';
 import { compareKeys } from './compare';
-import { summarizeCruise, type CruiseSummary } from './cruise-summary';
-import { countNights } from './cruises';
+import { summarizeCruise, type CruiseSummary } from './cruises/cruise-summary';
+import { countNights } from './cruises/cruises';
 import { formatTime, toCalendarDate, type CalendarDate } from './dates';
 import type { Records } from './records';
 

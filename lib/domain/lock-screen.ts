@@ -1,12 +1,12 @@
 import type { CatalogSummary } from './catalog';
-import { summarizeCruise, type CruiseSummary } from './cruise-summary';
+import { summarizeCruise, type CruiseSummary } from './cruises/cruise-summary';
 import {
   countNights,
   formatTripDay,
   getCruiseRoute,
   groupCruises,
   type CruisePhase,
-} from './cruises';
+} from './cruises/cruises';
 import { addDays, formatDate, formatShortDate, type CalendarDate } from './dates';
 import { formatCount, formatNumber } from './format';
 import type { Cruise, Records } from './records';

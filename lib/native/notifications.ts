@@ -20,7 +20,7 @@ import { Platform } from 'react-native';
 import { colors } from '@/constants/theme';
 import { addDays, toLocalTimestamp, type Timestamp } from '@/lib/domain/dates';
 import type { LockScreenEntry } from '@/lib/domain/lock-screen';
-import type { Reminder } from '@/lib/domain/reminder';
+import type { Reminder } from '@/lib/domain/reminders/reminder';
 import type { FileStore } from '@/lib/services/file-store';
 import type { LockScreen } from '@/lib/services/lock-screen';
 import type { Notifier } from '@/lib/services/notifier';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { parseJson, readSchemaVersion } from '@/lib/domain/json';
+import { parseJson, readSchemaVersion } from '@/lib/domain/snapshots/json';
 import type { FileStore } from '@/lib/services/file-store';
 
 import { removeFiles } from './remove-files';

@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 
-import { applyChanges, type Change } from '@/lib/domain/changes';
 import type { Records } from '@/lib/domain/records';
+import { applyChanges, type Change } from '@/lib/domain/snapshots/changes';
 import { useServices } from '@/lib/services/services';
 
 import type { Preferences } from './preferences';

@@ -1,6 +1,6 @@
 import type { Timestamp } from '@/lib/domain/dates';
-import type { CollectionName, Snapshot } from '@/lib/domain/snapshot';
-import { parseSnapshotFile } from '@/lib/domain/snapshot-file';
+import type { CollectionName, Snapshot } from '@/lib/domain/snapshots/snapshot';
+import { parseSnapshotFile } from '@/lib/domain/snapshots/snapshot-file';
 import type { PickedFile, Sharing } from '@/lib/services/sharing';
 import { MAX_SNAPSHOT_BYTES } from '@/lib/services/sync-store';
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { timestampSchema } from '@/lib/domain/records';
-import { REMINDER_KINDS } from '@/lib/domain/reminder';
+import { REMINDER_KINDS } from '@/lib/domain/reminders/reminder';
 
 /** State of this installation alone. It is neither synced nor backed up. */
 export const preferencesSchema = z.object({

@@ -5,8 +5,12 @@ import type { CatalogSummary } from '@/lib/domain/catalog';
 import { toCalendarDate } from '@/lib/domain/dates';
 import { getLockScreenState } from '@/lib/domain/lock-screen';
 import type { Records } from '@/lib/domain/records';
-import { MAX_PENDING_REMINDERS, type Reminder, type ReminderKind } from '@/lib/domain/reminder';
-import { listReminders } from '@/lib/domain/reminder-schedule';
+import {
+  MAX_PENDING_REMINDERS,
+  type Reminder,
+  type ReminderKind,
+} from '@/lib/domain/reminders/reminder';
+import { listReminders } from '@/lib/domain/reminders/reminder-schedule';
 import type { PermissionStatus } from '@/lib/services/platform';
 import type { Services } from '@/lib/services/services';
 

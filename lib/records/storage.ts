@@ -8,8 +8,8 @@ import {
   SCHEMA_VERSION,
   snapshotSchema,
   type Snapshot,
-} from '@/lib/domain/snapshot';
-import { getVisibleRecords } from '@/lib/domain/visible-records';
+} from '@/lib/domain/snapshots/snapshot';
+import { getVisibleRecords } from '@/lib/domain/snapshots/visible-records';
 import { EXPORT_DIRECTORY, type FileStore } from '@/lib/services/file-store';
 
 import { openDocumentStore, type DocumentStore } from './document-store';

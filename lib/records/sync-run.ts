@@ -1,7 +1,7 @@
-import { mergeSnapshots } from '@/lib/domain/merge';
-import { keepCruisesInUse } from '@/lib/domain/reset';
-import type { Snapshot } from '@/lib/domain/snapshot';
-import { parseSnapshotFile, serializeSnapshot } from '@/lib/domain/snapshot-file';
+import { mergeSnapshots } from '@/lib/domain/snapshots/merge';
+import { keepCruisesInUse } from '@/lib/domain/snapshots/reset';
+import type { Snapshot } from '@/lib/domain/snapshots/snapshot';
+import { parseSnapshotFile, serializeSnapshot } from '@/lib/domain/snapshots/snapshot-file';
 import type { Services } from '@/lib/services/services';
 import {
   SyncUnavailableError,

@@ -1,4 +1,4 @@
-import type { Reminder } from '@/lib/domain/reminder';
+import type { Reminder } from '@/lib/domain/reminders/reminder';
 
 import type { PermissionStatus, Unsubscribe } from './platform';
 

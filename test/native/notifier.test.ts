@@ -3,7 +3,7 @@ import { notifeeModule, triggerNotifications } from './support/notifee-module';
 import notifee, { AlarmType, AuthorizationStatus, EventType } from '@notifee/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 
-import type { Reminder } from '@/lib/domain/reminder';
+import type { Reminder } from '@/lib/domain/reminders/reminder';
 import { androidLockScreen, createNotifier } from '@/lib/native/notifications';
 import { createFakeFileStore } from '@/test/fakes/file-store';
 import { toTimestamp } from '@/test/support/builders';

@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { EMPTY_SNAPSHOT } from '@/lib/domain/snapshot';
-import { serializeSnapshot } from '@/lib/domain/snapshot-file';
+import { EMPTY_SNAPSHOT } from '@/lib/domain/snapshots/snapshot';
+import { serializeSnapshot } from '@/lib/domain/snapshots/snapshot-file';
 import { buildCertificate, buildCruise, buildPointEntry } from '@/test/support/builders';
 import { buildCatalogReply } from '@/test/support/catalog-reply';
 import { describePending } from '@/test/support/reconcile';

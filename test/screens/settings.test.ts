@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { EMPTY_SNAPSHOT } from '@/lib/domain/snapshot';
-import { serializeSnapshot } from '@/lib/domain/snapshot-file';
+import { EMPTY_SNAPSHOT } from '@/lib/domain/snapshots/snapshot';
+import { serializeSnapshot } from '@/lib/domain/snapshots/snapshot-file';
 import { buildCertificate, buildCruise, buildPointEntry } from '@/test/support/builders';
 import { press, renderApp } from '@/test/support/render-app';
 

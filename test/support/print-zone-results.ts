@@ -2,7 +2,7 @@
 // Launches in the first zone of its arguments, returns to the foreground in each further one, and
 // prints the results of each as JSON.
 
-import { summarizeCertificate } from '@/lib/domain/certificates';
+import { summarizeCertificate } from '@/lib/domain/certificates/certificates';
 import { toCalendarDate } from '@/lib/domain/dates';
 
 import { buildCertificate, buildCruise, toTimestamp } from './builders';

@@ -1,6 +1,6 @@
-import { applyChanges, type Change } from '@/lib/domain/changes';
-import { resetSnapshot } from '@/lib/domain/reset';
-import { buildSnapshot, type Snapshot } from '@/lib/domain/snapshot';
+import { applyChanges, type Change } from '@/lib/domain/snapshots/changes';
+import { resetSnapshot } from '@/lib/domain/snapshots/reset';
+import { buildSnapshot, type Snapshot } from '@/lib/domain/snapshots/snapshot';
 import { openStorage } from '@/lib/records/storage';
 import { createSyncRun } from '@/lib/records/sync-run';
 import { createFakeFileStore } from '@/test/fakes/file-store';

@@ -1,8 +1,8 @@
-import { createBackup, importBackup, planImport } from '@/lib/domain/backup';
-import { deleteRecord, putRecord } from '@/lib/domain/changes';
-import { EMPTY_SNAPSHOT } from '@/lib/domain/snapshot';
-import { serializeSnapshot } from '@/lib/domain/snapshot-file';
-import { getVisibleRecords } from '@/lib/domain/visible-records';
+import { createBackup, importBackup, planImport } from '@/lib/domain/snapshots/backup';
+import { deleteRecord, putRecord } from '@/lib/domain/snapshots/changes';
+import { EMPTY_SNAPSHOT } from '@/lib/domain/snapshots/snapshot';
+import { serializeSnapshot } from '@/lib/domain/snapshots/snapshot-file';
+import { getVisibleRecords } from '@/lib/domain/snapshots/visible-records';
 import { pickBackup } from '@/lib/records/pick-backup';
 import { buildCertificate, buildCruise, buildPointEntry } from '@/test/support/builders';
 import { openPhone } from '@/test/support/sync-phone';

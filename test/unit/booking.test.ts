@@ -1,4 +1,4 @@
-import { listOpenCertificates } from '@/lib/domain/certificates';
+import { listOpenCertificates } from '@/lib/domain/certificates/certificates';
 import { listBookingOptions } from '@/lib/domain/decisions/booking';
 import { buildCatalogSummary, buildCertificate, buildCruise } from '@/test/support/builders';
 import { buildSailing } from '@/test/support/catalog-reply';

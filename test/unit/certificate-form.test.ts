@@ -1,6 +1,9 @@
 import * as fc from 'fast-check';
 
-import { createCertificateFormSchema, type CertificateInput } from '@/lib/domain/certificate-form';
+import {
+  createCertificateFormSchema,
+  type CertificateInput,
+} from '@/lib/domain/certificates/certificate-form';
 import { formatUsd } from '@/lib/domain/format';
 import { buildCruise } from '@/test/support/builders';
 

@@ -2,7 +2,7 @@ import {
   listCertificatePrompts,
   listOpenCertificates,
   summarizeCertificate,
-} from '@/lib/domain/certificates';
+} from '@/lib/domain/certificates/certificates';
 import {
   buildCatalogSummary,
   buildCertificate,

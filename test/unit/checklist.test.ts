@@ -1,4 +1,4 @@
-import { buildChecklist, getCurrentPhase, toggleEntry } from '@/lib/domain/checklist';
+import { buildChecklist, getCurrentPhase, toggleEntry } from '@/lib/domain/checklist/checklist';
 import { buildCruise, toTimestamp } from '@/test/support/builders';
 
 const cruise = buildCruise();

@@ -1,4 +1,4 @@
-import { cruiseFormSchema, editCruise, toCruiseForm } from '@/lib/domain/cruise-form';
+import { cruiseFormSchema, editCruise, toCruiseForm } from '@/lib/domain/cruises/cruise-form';
 import { buildCruise } from '@/test/support/builders';
 
 function moveToAugust(cruise) {

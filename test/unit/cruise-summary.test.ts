@@ -1,6 +1,6 @@
-import { getDefaultChartId } from '@/lib/domain/cruise-chart';
-import { summarizeCruise } from '@/lib/domain/cruise-summary';
-import { getCruisePhase, groupCruises } from '@/lib/domain/cruises';
+import { getDefaultChartId } from '@/lib/domain/cruises/cruise-chart';
+import { summarizeCruise } from '@/lib/domain/cruises/cruise-summary';
+import { getCruisePhase, groupCruises } from '@/lib/domain/cruises/cruises';
 import type { Cruise } from '@/lib/domain/records';
 import {
   buildCatalogSummary,

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
-import { mergeSnapshots } from '@/lib/domain/merge';
-import { EMPTY_SNAPSHOT } from '@/lib/domain/snapshot';
+import { mergeSnapshots } from '@/lib/domain/snapshots/merge';
+import { EMPTY_SNAPSHOT } from '@/lib/domain/snapshots/snapshot';
 import { buildCruise } from '@/test/support/builders';
 import { sortSnapshot } from '@/test/support/sync-phone';
 

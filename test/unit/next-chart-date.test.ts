@@ -1,5 +1,5 @@
 import { getChartId } from '@/lib/domain/catalog';
-import { getNextChartDate } from '@/lib/domain/next-chart-date';
+import { getNextChartDate } from '@/lib/domain/reminders/next-chart-date';
 import { buildCatalogSummary, buildChart } from '@/test/support/builders';
 
 function buildPublished(month: string, publishedOn: string, overrides = {}) {

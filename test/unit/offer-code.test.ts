@@ -1,10 +1,10 @@
-import { findOfferCode, normalizeOfferCode } from '@/lib/domain/offer-code';
+import { findOfferCode, normalizeOfferCode } from '@/lib/domain/certificates/offer-code';
 import {
   applyOfferCode,
   hasUnknownTier,
   isFromOtherMonth,
   setCruiseChart,
-} from '@/lib/domain/offer-code-changes';
+} from '@/lib/domain/certificates/offer-code-changes';
 import { buildCatalogSummary, buildCruise } from '@/test/support/builders';
 
 const parseCode = (text: string) => findOfferCode(text)!;

@@ -2,7 +2,7 @@ import {
   getNextLoggedAt,
   isFirstAboveLimit,
   pointEntryFormSchema,
-} from '@/lib/domain/point-entries';
+} from '@/lib/domain/cruises/point-entries';
 import { buildPointEntry } from '@/test/support/builders';
 
 test('a new entry follows the last one when the clock is behind it', () => {

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
+import { parsePoints } from '@/lib/domain/cruises/points-input';
 import { formatNumber } from '@/lib/domain/format';
-import { parsePoints } from '@/lib/domain/points-input';
 
 test.each([
   '2600',

@@ -1,4 +1,4 @@
-import { applyChanges, putRecord } from '@/lib/domain/changes';
+import { applyChanges, putRecord } from '@/lib/domain/snapshots/changes';
 import { NewerVersionError } from '@/lib/records/document-file';
 import { openStorage } from '@/lib/records/storage';
 import { createFakeFileStore } from '@/test/fakes/file-store';

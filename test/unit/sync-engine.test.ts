@@ -1,4 +1,4 @@
-import { putRecord } from '@/lib/domain/changes';
+import { putRecord } from '@/lib/domain/snapshots/changes';
 import { createSyncEngine, DOWNLOAD_RETRY_MS, EDIT_DEBOUNCE_MS } from '@/lib/records/sync-engine';
 import { buildCruise } from '@/test/support/builders';
 import { openPhone } from '@/test/support/sync-phone';

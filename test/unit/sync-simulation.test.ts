@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { deleteRecord, putRecord } from '@/lib/domain/changes';
+import { deleteRecord, putRecord } from '@/lib/domain/snapshots/changes';
 import { buildCruise } from '@/test/support/builders';
 import { openPhone, sortSnapshot } from '@/test/support/sync-phone';
 

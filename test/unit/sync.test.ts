@@ -1,6 +1,6 @@
-import { deleteRecord, putRecord } from '@/lib/domain/changes';
-import { EMPTY_SNAPSHOT } from '@/lib/domain/snapshot';
-import { serializeSnapshot } from '@/lib/domain/snapshot-file';
+import { deleteRecord, putRecord } from '@/lib/domain/snapshots/changes';
+import { EMPTY_SNAPSHOT } from '@/lib/domain/snapshots/snapshot';
+import { serializeSnapshot } from '@/lib/domain/snapshots/snapshot-file';
 import { MAX_SNAPSHOT_BYTES } from '@/lib/services/sync-store';
 import { buildCertificate, buildCruise, buildPointEntry } from '@/test/support/builders';
 import { openPhone } from '@/test/support/sync-phone';

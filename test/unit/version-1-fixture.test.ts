@@ -1,9 +1,9 @@
 import { readFileSync } from 'node:fs';
 
-import { createBackup, importBackup } from '@/lib/domain/backup';
-import { EMPTY_SNAPSHOT } from '@/lib/domain/snapshot';
-import { parseSnapshotFile } from '@/lib/domain/snapshot-file';
-import { getVisibleRecords } from '@/lib/domain/visible-records';
+import { createBackup, importBackup } from '@/lib/domain/snapshots/backup';
+import { EMPTY_SNAPSHOT } from '@/lib/domain/snapshots/snapshot';
+import { parseSnapshotFile } from '@/lib/domain/snapshots/snapshot-file';
+import { getVisibleRecords } from '@/lib/domain/snapshots/visible-records';
 import { openStorage } from '@/lib/records/storage';
 import { createFakeFileStore } from '@/test/fakes/file-store';
 import { openPhone } from '@/test/support/sync-phone';

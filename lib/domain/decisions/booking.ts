@@ -1,14 +1,14 @@
 import { z } from 'zod';
 
 import { getDepartureId, type Offer, type Sailing, type Tier } from '../catalog';
-import { reservationNumberSchema } from '../certificate-form';
-import type { CertificateSummary } from '../certificates';
-import { putRecord, type Change } from '../changes';
-import { createCruise } from '../cruises';
+import { reservationNumberSchema } from '../certificates/certificate-form';
+import type { CertificateSummary } from '../certificates/certificates';
+import { createCruise } from '../cruises/cruises';
 import { addDays, type Timestamp } from '../dates';
 import type { Certificate, Cruise } from '../records';
 import { toDeparture } from '../sailings/saved';
 import { listBonuses } from '../sailings/upgrade';
+import { putRecord, type Change } from '../snapshots/changes';
 
 export const bookingFormSchema = z.object({
   reservationNumber: reservationNumberSchema,

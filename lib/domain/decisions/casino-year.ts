@@ -1,8 +1,8 @@
 import { compareKeys } from '../compare';
-import { getCruisePhase } from '../cruises';
+import { getCruisePhase } from '../cruises/cruises';
+import { compareEntries } from '../cruises/point-entries';
 import type { CalendarDate } from '../dates';
 import { groupBy } from '../group-by';
-import { compareEntries } from '../point-entries';
 import type { Cruise, Records } from '../records';
 
 export interface YearlyStatus {

@@ -1,5 +1,5 @@
 import type { Departure } from '../catalog';
-import type { CruiseDates } from '../cruises';
+import type { CruiseDates } from '../cruises/cruises';
 import { addDays } from '../dates';
 import type { Cruise } from '../records';
 

@@ -1,7 +1,7 @@
 import type { CatalogSummary } from '../catalog';
-import { listOpenCertificates } from '../certificates';
-import { resolveCruiseChart } from '../cruise-chart';
-import { groupCruises } from '../cruises';
+import { listOpenCertificates } from '../certificates/certificates';
+import { resolveCruiseChart } from '../cruises/cruise-chart';
+import { groupCruises } from '../cruises/cruises';
 import type { CalendarDate } from '../dates';
 import type { Records } from '../records';
 

@@ -3,11 +3,11 @@ import {
   listOpenCertificates,
   summarizeCertificate,
   type CertificateSummary,
-} from '../certificates';
+} from '../certificates/certificates';
 import { compareKeys } from '../compare';
-import { resolveChart, type ChartResolution } from '../cruise-chart';
-import { summarizeCruise, type CruiseSummary } from '../cruise-summary';
-import { getCruisePhase, groupCruises } from '../cruises';
+import { resolveChart, type ChartResolution } from '../cruises/cruise-chart';
+import { summarizeCruise, type CruiseSummary } from '../cruises/cruise-summary';
+import { getCruisePhase, groupCruises } from '../cruises/cruises';
 import { formatMonth, formatShortDate, type CalendarDate } from '../dates';
 import { formatNumber } from '../format';
 import type { Cruise, Records } from '../records';

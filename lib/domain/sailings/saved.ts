@@ -1,7 +1,7 @@
 import { getDepartureId, getShipName, type Departure, type Sailing, type Ship } from '../catalog';
-import { putRecord, type Change } from '../changes';
 import { formatDate, type Timestamp } from '../dates';
 import { SAVED_ORDER_ID, type SavedSailing } from '../records';
+import { putRecord, type Change } from '../snapshots/changes';
 
 export const FREE_SAVE_LIMIT = 3;
 

@@ -1,22 +1,22 @@
 import { z } from 'zod';
 
-import { DEFAULT_ITEMS } from './checklist-defaults';
-import { compareKeys } from './compare';
-import { getLastFullDay, groupCruises, type CruiseDates } from './cruises';
+import { compareKeys } from '../compare';
+import { getLastFullDay, groupCruises, type CruiseDates } from '../cruises/cruises';
 import {
   addDays,
   toCalendarDate,
   toLocalTimestamp,
   type CalendarDate,
   type Timestamp,
-} from './dates';
+} from '../dates';
 import {
   CHECKLIST_PHASES,
   type ChecklistItem,
   type ChecklistPhase,
   type Cruise,
   type Draft,
-} from './records';
+} from '../records';
+import { DEFAULT_ITEMS } from './checklist-defaults';
 
 /** A casino night runs past midnight, so the checklist's day starts at this hour. */
 const DAY_START_HOUR = 6;

@@ -1,4 +1,4 @@
-import type { ChecklistPhase } from './records';
+import type { ChecklistPhase } from '../records';
 
 export const PHASE_LABELS: Record<ChecklistPhase, string> = {
   boarding: 'Boarding day',

@@ -1,4 +1,4 @@
-import { getShipName, type CatalogSummary } from './catalog';
+import { getShipName, type CatalogSummary } from '../catalog';
 import {
   CRITICAL_DAYS_LEFT,
   formatCertificateTitle,
@@ -7,22 +7,22 @@ import {
   WARNING_DAYS_LEFT,
   type CertificateSummary,
   type MissingCertificate,
-} from './certificates';
-import { compareKeys } from './compare';
-import { getCruiseRoute, getLastFullDay } from './cruises';
+} from '../certificates/certificates';
+import { compareKeys } from '../compare';
+import { getCruiseRoute, getLastFullDay } from '../cruises/cruises';
 import {
   addDays,
   formatShortDate,
   toLocalTimestamp,
   type CalendarDate,
   type Timestamp,
-} from './dates';
-import { formatUsd } from './format';
-import { groupBy } from './group-by';
+} from '../dates';
+import { formatUsd } from '../format';
+import { groupBy } from '../group-by';
+import type { Cruise, Records } from '../records';
+import { formatTier } from '../tiers';
 import { getNextChartDate } from './next-chart-date';
-import type { Cruise, Records } from './records';
 import { REMINDER_HOURS, type Reminder, type ReminderKind } from './reminder';
-import { formatTier } from './tiers';
 
 export interface DatedReminder extends Reminder {
   /** The local date of `fireAt`. */

@@ -1,12 +1,12 @@
 import { z } from 'zod';
 
-import { putRecord, type Change } from './changes';
+import { findOfferCode } from '../certificates/offer-code';
+import { addDays, toLocalTimestamp, type CalendarDate, type Timestamp } from '../dates';
+import { formatNumber } from '../format';
+import type { Cruise } from '../records';
+import { putRecord, type Change } from '../snapshots/changes';
 import { countNights, createCruise } from './cruises';
-import { addDays, toLocalTimestamp, type CalendarDate, type Timestamp } from './dates';
-import { formatNumber } from './format';
-import { findOfferCode } from './offer-code';
 import { noteFieldSchema, optionalPointsFieldSchema } from './points-input';
-import type { Cruise } from './records';
 
 const MAX_NIGHTS = 60;
 const DEFAULT_NIGHTS = 7;

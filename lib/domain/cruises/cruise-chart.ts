@@ -1,8 +1,8 @@
-import { getChartId, parseChartId, type CatalogSummary, type Chart, type Tier } from './catalog';
-import { compareKeys } from './compare';
+import { getChartId, parseChartId, type CatalogSummary, type Chart, type Tier } from '../catalog';
+import { compareKeys } from '../compare';
+import { getMonth, type CalendarDate } from '../dates';
+import type { Cruise } from '../records';
 import { countNights, getCruisePhase, type CruiseDates } from './cruises';
-import { getMonth, type CalendarDate } from './dates';
-import type { Cruise } from './records';
 
 const MAX_SERIES_A_NIGHTS = 5;
 

@@ -1,11 +1,11 @@
-import { parseChartId, type CatalogSummary, type Chart } from './catalog';
-import { compareKeys } from './compare';
-import { getDefaultChartId } from './cruise-chart';
-import { getMonth, type CalendarMonth } from './dates';
-import { groupBy } from './group-by';
+import { parseChartId, type CatalogSummary, type Chart } from '../catalog';
+import { compareKeys } from '../compare';
+import { getDefaultChartId } from '../cruises/cruise-chart';
+import { getMonth, type CalendarMonth } from '../dates';
+import { groupBy } from '../group-by';
+import type { Cruise } from '../records';
+import { findTier } from '../tiers';
 import type { OfferCode } from './offer-code';
-import type { Cruise } from './records';
-import { findTier } from './tiers';
 
 /** A null `chartId` is automatic. A change of chart clears the tier that was confirmed on the old one. */
 export function setCruiseChart(cruise: Cruise, chartId: string | null): Cruise {

@@ -1,10 +1,10 @@
-import { getShipName, type CatalogSummary, type Tier } from './catalog';
+import { getShipName, type CatalogSummary, type Tier } from '../catalog';
+import type { CalendarDate } from '../dates';
+import type { Cruise, PointEntry } from '../records';
+import { findTier, getTierProgress, type TierProgress } from '../tiers';
 import { resolveCruiseChart, type ChartResolution } from './cruise-chart';
 import { getCruisePhase, type CruisePhase } from './cruises';
-import type { CalendarDate } from './dates';
 import { getCruiseEntries } from './point-entries';
-import type { Cruise, PointEntry } from './records';
-import { findTier, getTierProgress, type TierProgress } from './tiers';
 
 /** Everything that is derived for one cruise. */
 export interface CruiseSummary extends ChartResolution {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { Timestamp } from './dates';
+import type { Timestamp } from '../dates';
 import {
   certificateSchema,
   checklistItemSchema,
@@ -11,7 +11,7 @@ import {
   syncedRecordSchema,
   timestampSchema,
   type SyncedRecord,
-} from './records';
+} from '../records';
 
 export const SCHEMA_VERSION = 1;
 

@@ -1,4 +1,4 @@
-import type { Certificate, Records, SavedSailing } from './records';
+import type { Certificate, Records, SavedSailing } from '../records';
 import { isLive, type Snapshot } from './snapshot';
 
 /** Saves that the stored order does not list yet follow it, oldest first. */

@@ -1,7 +1,7 @@
+import { toCalendarDate, type Timestamp } from '../dates';
+import type { SyncedRecord } from '../records';
 import { applyChanges, type Change } from './changes';
-import { toCalendarDate, type Timestamp } from './dates';
 import { mergeSnapshots } from './merge';
-import type { SyncedRecord } from './records';
 import {
   COLLECTION_NAMES,
   EMPTY_SNAPSHOT,

@@ -1,4 +1,4 @@
-import type { SyncedRecord } from './records';
+import type { SyncedRecord } from '../records';
 import { buildSnapshot, COLLECTION_NAMES, isLive, type Snapshot } from './snapshot';
 
 /** A total order on the versions of one record: by time, then deletion, then content. */

@@ -1,7 +1,7 @@
-import { compareKeys } from './compare';
-import { addDays, countDays, type CalendarDate, type Timestamp } from './dates';
-import { formatCount } from './format';
-import type { Cruise, Draft } from './records';
+import { compareKeys } from '../compare';
+import { addDays, countDays, type CalendarDate, type Timestamp } from '../dates';
+import { formatCount } from '../format';
+import type { Cruise, Draft } from '../records';
 
 export type CruisePhase = 'active' | 'upcoming' | 'past';
 

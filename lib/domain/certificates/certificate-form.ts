@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
+import type { CruiseSummary } from '../cruises/cruise-summary';
+import { formatDate, type Timestamp } from '../dates';
+import { formatUsd } from '../format';
+import { certificateSchema, type Certificate, type Cruise } from '../records';
 import { getDefaultExpiry, type CertificateSummary } from './certificates';
-import type { CruiseSummary } from './cruise-summary';
-import { formatDate, type Timestamp } from './dates';
-import { formatUsd } from './format';
 import { findOfferCode, normalizeOfferCode } from './offer-code';
-import { certificateSchema, type Certificate, type Cruise } from './records';
 
 const MAX_VALUE_USD = 1_000_000;
 const MAX_CODE_LENGTH = 100;

@@ -1,5 +1,5 @@
-import type { CatalogSummary } from './catalog';
-import { compareKeys } from './compare';
+import type { CatalogSummary } from '../catalog';
+import { compareKeys } from '../compare';
 import {
   addDays,
   addMonths,
@@ -7,7 +7,7 @@ import {
   formatShortDate,
   type CalendarDate,
   type CalendarMonth,
-} from './dates';
+} from '../dates';
 
 const SAMPLE_MONTH_COUNT = 3;
 

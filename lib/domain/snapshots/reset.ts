@@ -1,5 +1,5 @@
+import type { Timestamp } from '../dates';
 import { applyChanges, getNextTimestamp, putRecord } from './changes';
-import type { Timestamp } from './dates';
 import { buildSnapshot, isLive, type Snapshot } from './snapshot';
 
 /**

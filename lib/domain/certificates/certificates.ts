@@ -1,12 +1,12 @@
-import { getChartId, getShipName, type CatalogSummary, type Tier } from './catalog';
-import { getDefaultChartId, resolveChart, type ChartResolution } from './cruise-chart';
-import { summarizeCruise } from './cruise-summary';
-import { getCruisePhase, type CruiseDates } from './cruises';
-import { addDays, countDays, getMonth, type CalendarDate, type Timestamp } from './dates';
-import { formatCount, formatUsd } from './format';
+import { getChartId, getShipName, type CatalogSummary, type Tier } from '../catalog';
+import { getDefaultChartId, resolveChart, type ChartResolution } from '../cruises/cruise-chart';
+import { summarizeCruise } from '../cruises/cruise-summary';
+import { getCruisePhase, type CruiseDates } from '../cruises/cruises';
+import { addDays, countDays, getMonth, type CalendarDate, type Timestamp } from '../dates';
+import { formatCount, formatUsd } from '../format';
+import type { Certificate, Cruise, Records } from '../records';
+import { findTier, formatTier } from '../tiers';
 import { findOfferCode } from './offer-code';
-import type { Certificate, Cruise, Records } from './records';
-import { findTier, formatTier } from './tiers';
 
 export const BOOKING_WINDOW_DAYS = 30;
 export const WARNING_DAYS_LEFT = 10;

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import type { Timestamp } from './dates';
+import type { Timestamp } from '../dates';
+import type { PointEntry } from '../records';
 import { noteFieldSchema, pointsFieldSchema } from './points-input';
-import type { PointEntry } from './records';
 
 export const pointEntryFormSchema = z.object({ balance: pointsFieldSchema, note: noteFieldSchema });
 

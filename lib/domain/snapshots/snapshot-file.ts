@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import type { Timestamp } from './dates';
+import type { Timestamp } from '../dates';
+import { timestampSchema } from '../records';
 import { parseJson, readSchemaVersion } from './json';
-import { timestampSchema } from './records';
 import { SCHEMA_VERSION, snapshotSchema, type Snapshot } from './snapshot';
 
 const APP_NAME = 'tidemark';

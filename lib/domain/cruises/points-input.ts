@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { formatNumber } from './format';
-import { MAX_NOTE_LENGTH, MAX_POINTS } from './records';
+import { formatNumber } from '../format';
+import { MAX_NOTE_LENGTH, MAX_POINTS } from '../records';
 
 const RANGE_MESSAGE = `Enter a number from 0 to ${formatNumber(MAX_POINTS)}.`;
 const DIGITS_PATTERN = /^(\d+|\d{1,3}([, '’]\d{3})+)$/;

@@ -1,5 +1,5 @@
-import type { Timestamp } from './dates';
-import type { Draft, SyncedRecord } from './records';
+import type { Timestamp } from '../dates';
+import type { Draft, SyncedRecord } from '../records';
 import {
   buildSnapshot,
   COLLECTION_NAMES,

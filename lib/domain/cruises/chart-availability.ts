@@ -1,6 +1,6 @@
-import { parseChartId } from './catalog';
+import { parseChartId } from '../catalog';
+import { formatMonth } from '../dates';
 import type { ChartResolution } from './cruise-chart';
-import { formatMonth } from './dates';
 
 export interface ChartAvailability {
   /** True when the final chart of the cruise's own month is on the device. */

@@ -1,4 +1,4 @@
-import type { Timestamp } from './dates';
+import type { Timestamp } from '../dates';
 
 export const REMINDER_KINDS = [
   'cert_10d',
