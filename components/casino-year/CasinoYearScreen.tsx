@@ -96,7 +96,9 @@ export function CasinoYearScreen(): ReactNode {
             {formatNumber(points)}
           </Text>
           <Text color={colors.textSecondary} isCentered>
-            points across {formatCount(cruises.length, 'cruise')}
+            {cruises.length > 0
+              ? `points across ${formatCount(cruises.length, 'cruise')}`
+              : 'points so far'}
           </Text>
         </View>
         {YEARLY_STATUSES.map((status) => (

@@ -87,7 +87,7 @@ export function TicketFields({ form, draft }: CertificateFieldsProps): ReactNode
             form={form}
             name="value"
             label="Value (optional)"
-            placeholder="Like $900"
+            placeholder="Amount"
             keyboardType="decimal-pad"
             maxFontSizeMultiplier={1.2}
             style={styles.value}

@@ -16,7 +16,7 @@ import { useToday } from '@/lib/services/time';
 function describeProgress(
   { departure, cabinType }: Goal,
   chartSailings: ChartSailings,
-  { tiers, effectivePoints }: CruiseSummary,
+  { tiers, effectivePoints, isPreview }: CruiseSummary,
   today: CalendarDate,
 ): { text: string; isReached?: boolean } {
   if (hasDeparted(departure, today)) return { text: 'This sailing has departed' };
@@ -26,8 +26,9 @@ function describeProgress(
   const sailing = findDeparture(chartSailings.sailings, departure);
   if (!sailing) return { text: 'Not on this cruise’s chart' };
   const progress = getGoalProgress(cabinType, sailing.offers, tiers, effectivePoints);
+  const status = isPreview ? `${progress.text} · Preview` : progress.text;
   return {
-    text: [progress.text, progress.passedTierNote].filter(Boolean).join('\n'),
+    text: [status, progress.passedTierNote].filter(Boolean).join('\n'),
     isReached: progress.isReached,
   };
 }

@@ -17,6 +17,7 @@ import { useRecords, useSaveChanges } from '@/lib/records/hooks';
 
 import { ComparisonPlaceholder } from './ComparisonPlaceholder';
 import { GoalOptions } from './GoalOptions';
+import { PreviewBanner } from './PreviewBanner';
 import { useFutureSailings } from './use-future-sailings';
 
 export function GoalScreen({ cruise }: { cruise: Cruise }): ReactNode {
@@ -45,6 +46,7 @@ export function GoalScreen({ cruise }: { cruise: Cruise }): ReactNode {
         )
       }
     >
+      <PreviewBanner resolution={summary} />
       {chartSailings.status === 'loading' && <SailingSkeletons heights={[240, 240]} />}
       {chartSailings.status === 'unavailable' && <ComparisonPlaceholder status="no_chart" />}
       {chartSailings.status === 'ready' && sailings.length === 0 && (

@@ -3,7 +3,6 @@ import { useState, type ReactNode } from 'react';
 
 import { useCruiseSummary } from '@/components/cruises/use-cruise-summary';
 import { useFilters } from '@/components/sailings/browser-store';
-import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { ListGroup } from '@/components/ui/ListGroup';
@@ -14,7 +13,6 @@ import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { colors } from '@/constants/theme';
 import { useCatalog } from '@/lib/catalog/hooks';
-import { getChartAvailability } from '@/lib/domain/cruises/chart-availability';
 import type { CruiseSummary } from '@/lib/domain/cruises/cruise-summary';
 import {
   CHANGE_KINDS,
@@ -30,6 +28,7 @@ import { formatTier } from '@/lib/domain/tiers';
 import { CHANGE_APPEARANCES } from './change-kinds';
 import { ChangeRow } from './ChangeRow';
 import { ComparisonPlaceholder } from './ComparisonPlaceholder';
+import { PreviewBanner } from './PreviewBanner';
 import { useTierComparison } from './use-tier-comparison';
 import { WagerDisclosure } from './WagerDisclosure';
 
@@ -84,13 +83,7 @@ export function NextTierScreen({ cruise }: { cruise: Cruise }): ReactNode {
 
   return (
     <Screen {...header}>
-      {summary.isPreview && (
-        <Banner
-          tone="warning"
-          title="Preview"
-          message={getChartAvailability(summary).description}
-        />
-      )}
+      <PreviewBanner resolution={summary} />
       <StepCard step={step} summary={summary} />
       {savedVerdict !== null && (
         <Section title="Your saved sailings">

@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 
 import { colors, getShipClassGradient } from '@/constants/theme';
@@ -11,6 +11,9 @@ const FUNNELS = 'M44 8H56L60 21H42ZM66 12H76L79 21H64ZM104 14H116L120 21H102Z';
 const BACK_WAVE = 'M0 12Q25 2 50 12T100 12T150 12T200 12T250 12T300 12T350 12T400 12V32H0Z';
 const FRONT_WAVE = 'M0 18Q33 28 66 18T133 18T200 18T266 18T333 18T400 18V32H0Z';
 
+/** In a narrower window, or with larger text, a header's words run across the ship. */
+const MIN_SCALED_WIDTH_FOR_SHIP = 350;
+
 interface ShipBackdropProps {
   shipClass: string | undefined;
   hasShip?: boolean;
@@ -18,6 +21,7 @@ interface ShipBackdropProps {
 
 /** Fills its parent with the gradient of a ship class, with waves and a ship at the bottom. */
 export function ShipBackdrop({ shipClass, hasShip = true }: ShipBackdropProps): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
       <LinearGradient
@@ -26,7 +30,7 @@ export function ShipBackdrop({ shipClass, hasShip = true }: ShipBackdropProps): 
         end={{ x: 1, y: 1 }}
         style={StyleSheet.absoluteFill}
       />
-      {hasShip && (
+      {hasShip && width / fontScale >= MIN_SCALED_WIDTH_FOR_SHIP && (
         <Svg width={136} height={56} viewBox="0 0 170 70" style={styles.ship}>
           <Path d={HULL + DECKS + FUNNELS} fill={colors.text} opacity={0.1} />
         </Svg>

@@ -24,7 +24,7 @@ const customItem: ChecklistItem = {
   updatedAt: 1,
   cruiseId: cruise.id,
   phase: 'nightly',
-  text: 'Ask Marguerite at the host desk about the dinner reservation and our luggage tags',
+  text: 'Ask at the host desk about the dinner reservation and our luggage tags',
   doneAt: null,
   isCustom: true,
   createdAt: 1,

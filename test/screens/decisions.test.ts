@@ -166,6 +166,15 @@ describe('goal', () => {
     expect(screen.getByText('Reached · 2 guests')).toBeOnTheScreen();
   });
 
+  test('a goal on a stand-in chart is labelled Preview', async () => {
+    const goal = { departure: OASIS, cabinType: 'oceanview' } as const;
+    const records = buildRecords([], { goal, chartId: '2608C' });
+
+    await renderApp({ path, catalog, records });
+
+    expect(screen.getByText('Reached · 2 guests · Preview')).toBeOnTheScreen();
+  });
+
   test('a goal can be removed', async () => {
     const records = buildRecords([], { goal: { departure: OASIS, cabinType: 'balcony' } });
     const app = await renderApp({ path: '/goal?cruiseId=cruise-1', catalog, records });
